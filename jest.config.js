@@ -1,0 +1,13 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/support/configureFastCheck.js'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...nodeProject, displayName: 'logic', testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.js'] },
+    { displayName: 'native', preset: 'jest-expo', testMatch: ['<rootDir>/test/native/**/*.test.js'] },
+    { ...nodeProject, displayName: 'real', testMatch: ['<rootDir>/test/real/**/*.test.js'] },
+  ],
+};
