@@ -1,0 +1,116 @@
+import { computeTotals, FIGURES, findKeptGameIds } from './figures';
+import { sumInfractions } from './gameEvent';
+import { formatDuration } from './gameFormat';
+import { comparePlayersByJersey, formatPlayerLabel } from './player';
+import { hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
+import { STATS } from './stats';
+
+/** Field columns in order. A group with `shownIfAny` appears only when one of those figures has a value. */
+const FIELD_COLUMN_GROUPS = [
+  { keys: ['goals', 'assists', 'points', 'shots', 'shootingPct', 'groundBalls'] },
+  { keys: ['shotsOnGoal'], shownIfAny: ['shotsOnGoal'] },
+  { keys: ['causedTurnovers', 'turnovers'] },
+  { keys: ['faceoffsWon', 'faceoffsLost', 'faceoffPct'], shownIfAny: ['faceoffsWon', 'faceoffsLost'] },
+  { keys: ['drawControls'], shownIfAny: ['drawControls', 'drawsLost'] },
+  { keys: ['drawsLost', 'drawPct'], shownIfAny: ['drawsLost', 'drawPct'] },
+  { keys: ['freePositionGoals', 'freePositionShots'], shownIfAny: ['freePositionShots'] },
+  { keys: ['clears'], shownIfAny: ['clears', 'clearsFailed'] },
+  { keys: ['clearsFailed', 'clearPct'], shownIfAny: ['clearsFailed', 'clearPct'] },
+];
+
+export const GOALKEEPER_COLUMNS = [
+  'timeInGoal',
+  'saves',
+  'goalsAllowed',
+  'savePct',
+  'gaa',
+  'shotsFaced',
+  'shutouts',
+].map((key) => FIGURES[key]);
+
+const PENALTY_COLUMNS = [
+  {
+    key: 'penalties',
+    label: 'Penalties and cards',
+    abbreviation: 'Pen',
+    formatValue: (totals) => String(totals.penalties),
+  },
+  {
+    key: 'penaltyTime',
+    label: 'Penalty time',
+    abbreviation: 'PIM',
+    formatValue: (totals) => formatDuration(totals.penaltySeconds),
+  },
+];
+
+const FIELD_STAT_KEYS = STATS.filter((stat) => stat.role === 'field').map((stat) => stat.key);
+
+export const hasFieldCounters = (counters) => FIELD_STAT_KEYS.some((key) => counters[key] > 0);
+
+/** Lists the field figures worth a column, given the `totals` of the whole table. */
+export function listFieldColumns(totals) {
+  const isShown = ({ shownIfAny }) => !shownIfAny || shownIfAny.some((key) => FIGURES[key].getValue(totals) > 0);
+  return FIELD_COLUMN_GROUPS.filter(isShown).flatMap((group) => group.keys.map((key) => FIGURES[key]));
+}
+
+/**
+ * Builds one game's tables, for screens and reports alike. `field` and `goalkeepers` are `{ columns, rows }` as
+ * DataTable takes them, or null when they have no row. A player appears in both if their counters call for it.
+ */
+export function buildBoxScore({ lines, events = [], playersById }) {
+  const keptGameIds = findKeptGameIds(lines);
+  const playerLines = lines
+    .filter((line) => line.playerId)
+    .sort((left, right) => comparePlayersByJersey(playersById[left.playerId], playersById[right.playerId]));
+  const isAbsent = (line) => line.didNotPlay && !hasAnyCounter(line);
+  const shownLines = [...playerLines.filter((line) => !isAbsent(line)), ...lines.filter((line) => !line.playerId)];
+
+  function buildTable(tableLines, columns) {
+    if (tableLines.length === 0) return null;
+    const formatCells = (totals, rowEvents) =>
+      columns.map((column) => column.formatValue({ ...totals, ...sumInfractions(rowEvents) }));
+    const rows = tableLines.map((line) => ({
+      key: line.id,
+      label: formatPlayerLabel(playersById[line.playerId]),
+      cells: formatCells(
+        computeTotals([line], keptGameIds),
+        events.filter((event) => event.playerId === line.playerId),
+      ),
+    }));
+    if (rows.length > 1) {
+      const totals = computeTotals(tableLines, keptGameIds);
+      // One game is at most one shutout for the team, however many goalkeepers shared it.
+      const teamTotals = { ...totals, shutouts: isShutout(totals) ? 1 : 0 };
+      rows.push({ key: 'total', label: 'Total', isTotal: true, cells: formatCells(teamTotals, events) });
+    }
+    return { columns, rows };
+  }
+
+  const penalizedPlayerIds = events
+    .filter((event) => sumInfractions([event]).penalties > 0)
+    .map((event) => event.playerId);
+  const fieldColumns = [
+    ...listFieldColumns(computeTotals(lines)),
+    ...(penalizedPlayerIds.length > 0 ? PENALTY_COLUMNS : []),
+  ];
+  const isFieldRow = (line) =>
+    line.role === 'field' || hasFieldCounters(line) || penalizedPlayerIds.includes(line.playerId);
+  const isGoalkeeperRow = (line) => line.role === 'goalkeeper' || hasGoalkeeperCounters(line);
+  return {
+    field: buildTable(shownLines.filter(isFieldRow), fieldColumns),
+    goalkeepers: buildTable(shownLines.filter(isGoalkeeperRow), GOALKEEPER_COLUMNS),
+    absentPlayers: playerLines.filter(isAbsent).map((line) => playersById[line.playerId]),
+  };
+}
+
+/** Builds the score-by-period table from a tally of tallyGoalsByPeriod and the `score` that ends each row. */
+export function buildPeriodTable({ tally, score, teamLabel, opponentLabel, totalLabel = 'Final' }) {
+  const periodColumns = tally.labels.map((label) => ({ key: label, label, abbreviation: label }));
+  return {
+    columns: [...periodColumns, { key: 'total', label: totalLabel, abbreviation: totalLabel, isTotal: true }],
+    rows: [
+      { key: 'us', label: teamLabel, cells: [...tally.us, score.ourScore] },
+      { key: 'them', label: opponentLabel, cells: [...tally.them, score.theirScore] },
+    ],
+  };
+}

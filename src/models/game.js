@@ -1,0 +1,72 @@
+import { DEFAULT_FORMAT } from './gameFormat';
+import { getYear } from './localDate';
+import { hasAnyCounter } from './statLine';
+
+export const RESULT_LABELS = { win: 'Win', loss: 'Loss', tie: 'Tie' };
+export const NO_SCORE_LABEL = 'No score yet';
+
+/** `format` is null until live setup or the editor sets it. */
+export const GAME_DEFAULTS = {
+  mode: 'individual',
+  teamId: null,
+  opponent: '',
+  venue: '',
+  season: '',
+  ourScore: 0,
+  theirScore: 0,
+  overtime: false,
+  tiebreak: false,
+  format: null,
+  notes: '',
+  status: 'saved',
+};
+
+export const getGameFormat = (game) => game.format ?? DEFAULT_FORMAT;
+
+export const getOpponentLabel = (game) => game.opponent || 'Opponent';
+
+export const getDefaultSeason = (team, date) => team?.season || getYear(date);
+
+export const formatScore = ({ ourScore, theirScore }) => `${ourScore}–${theirScore}`;
+
+export const hasScore = (game) => game.ourScore > 0 || game.theirScore > 0;
+
+export function getResult({ ourScore, theirScore }) {
+  if (ourScore === theirScore) return 'tie';
+  return ourScore > theirScore ? 'win' : 'loss';
+}
+
+/** The stored fields that follow from other data. `playerIds` lets a game list render without stat lines. */
+export function deriveGameFields(game, lines, sessions) {
+  return {
+    result: getResult(game),
+    playerIds: lines.map((line) => line.playerId).filter(Boolean),
+    trackedLocked: sessions.length > 0,
+  };
+}
+
+export const listLockedPlayerIds = (sessions) => [...new Set(sessions.flatMap((session) => session.trackedPlayerIds))];
+
+/** Whether `line` counts as a game played. */
+export const isGamePlayed = (game, line) =>
+  game.status === 'saved' && !line.didNotPlay && (hasScore(game) || hasAnyCounter(line));
+
+/** Totals the saved games that have a score. */
+export function computeWinLossRecord(games) {
+  const record = { gameCount: 0, win: 0, loss: 0, tie: 0, goalsFor: 0, goalsAgainst: 0 };
+  for (const game of games) {
+    if (game.status !== 'saved' || !hasScore(game)) continue;
+    record.gameCount += 1;
+    record[getResult(game)] += 1;
+    record.goalsFor += game.ourScore;
+    record.goalsAgainst += game.theirScore;
+  }
+  return record;
+}
+
+export const formatWinLossRecord = ({ win, loss, tie }) => `${win}–${loss}–${tie}`;
+
+export function compareGamesNewestFirst(left, right) {
+  if (left.date === right.date) return right.createdAt - left.createdAt;
+  return left.date < right.date ? 1 : -1;
+}

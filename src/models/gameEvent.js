@@ -1,0 +1,44 @@
+import { getGameFormat, hasScore } from './game';
+import { formatPeriod } from './gameFormat';
+
+export const EVENT_TYPE_LABELS = { goal: 'Goal', infraction: 'Infraction', timeout: 'Timeout', other: 'Other' };
+
+export const GAME_EVENT_DEFAULTS = {
+  period: 1,
+  clockSec: 0,
+  type: 'goal',
+  side: 'us',
+  playerId: null,
+  assistPlayerId: null,
+  durationSec: null,
+  detail: '',
+};
+
+export const compareByGameTime = (left, right) => left.period - right.period || left.clockSec - right.clockSec;
+
+/** Tallies `goals` (each `{ side, period }`) over regulation and every period up to `lastPeriod`. */
+export function tallyGoalsByPeriod(format, goals, lastPeriod) {
+  const periodCount = Math.max(format.periods, lastPeriod, ...goals.map((goal) => goal.period));
+  const labels = Array.from({ length: periodCount }, (_, index) => formatPeriod(format, index + 1));
+  const tally = { labels, us: labels.map(() => 0), them: labels.map(() => 0) };
+  for (const goal of goals) tally[goal.side][goal.period - 1] += 1;
+  return tally;
+}
+
+/** Returns `{ labels, us, them }`, or null unless the goal events account for the game's score exactly. */
+export function computeScoreByPeriod(game, events) {
+  const goals = events.filter((event) => event.type === 'goal');
+  const ourGoalCount = goals.filter((goal) => goal.side === 'us').length;
+  if (!hasScore(game) || ourGoalCount !== game.ourScore || goals.length - ourGoalCount !== game.theirScore) return null;
+  const format = getGameFormat(game);
+  return tallyGoalsByPeriod(format, goals, format.periods + (game.overtime ? 1 : 0));
+}
+
+/** Totals our side's infractions among `events`. */
+export function sumInfractions(events) {
+  const infractions = events.filter((event) => event.type === 'infraction' && event.side === 'us');
+  return {
+    penalties: infractions.length,
+    penaltySeconds: infractions.reduce((sum, event) => sum + (event.durationSec ?? 0), 0),
+  };
+}

@@ -1,0 +1,26 @@
+export const STARTING_SCORE_RANGE = { min: 0, max: 99 };
+
+export const isApplied = (session) => session.state === 'applied';
+
+export const compareSessionsOldestFirst = (left, right) => left.createdAt - right.createdAt;
+
+export function createLiveSession({ id, gameId, createdAt, setup, roles, startPeriod = 1, startElapsedSec = 0 }) {
+  return {
+    ...setup,
+    id,
+    gameId,
+    createdAt,
+    roles,
+    startPeriod,
+    startElapsedSec,
+    state: 'setup',
+    currentPeriod: startPeriod,
+    elapsedSec: startElapsedSec,
+    elapsedRemainderMs: 0,
+    clockStartedAt: null,
+    cursor: 0,
+    // Cached from the actions, so that game lists can show a live score without loading them.
+    ourScore: setup.startOur,
+    theirScore: setup.startTheir,
+  };
+}

@@ -1,0 +1,58 @@
+import { ValidationError } from '../../models/errors';
+import { deriveGameFields } from '../../models/game';
+import { isOvertimePeriod, pickFormat } from '../../models/gameFormat';
+import { listActiveActions } from '../../models/live/actionHistory';
+import { buildApplyPlan } from '../../models/live/applyPlan';
+import { getPauseFields } from '../../models/live/gameClock';
+import { isApplied } from '../../models/live/liveSession';
+import { isEmptyObject, keyById, pickChangedFields } from '../../utils/collections';
+import { requireRecord } from '../recordLookup';
+
+const SOURCE_COLLECTIONS = ['games', 'statLines', 'liveSessions', 'liveActions'];
+
+function readApplySource({ games, statLines, liveSessions, liveActions }, sessionId, nowMs) {
+  const session = requireRecord(liveSessions, sessionId, 'live session');
+  return {
+    game: requireRecord(games, session.gameId, 'game'),
+    session: isApplied(session) ? session : { ...session, ...getPauseFields(session, nowMs) },
+    savedLines: statLines.listBy('gameId', session.gameId),
+    activeActions: listActiveActions(liveActions.listBy('sessionId', sessionId)),
+  };
+}
+
+/** Resolves to the `source` argument of buildApplyPlan, for the preview. Writes nothing. */
+export async function getApplySource({ store, device }, sessionId) {
+  return readApplySource(await store.readCollections(SOURCE_COLLECTIONS), sessionId, device.getTime());
+}
+
+/** Adds the session's totals and events to its game in one save. Does nothing if it is already applied. */
+export function applySession({ store, device }, sessionId, choices = {}) {
+  return store.runTransaction([...SOURCE_COLLECTIONS, 'gameEvents'], (transaction) => {
+    const source = readApplySource(transaction, sessionId, device.getTime());
+    const { game, session, savedLines } = source;
+    if (isApplied(session)) return;
+
+    const plan = buildApplyPlan(source, choices);
+    const [firstError] = plan.lines.flatMap((line) => line.errors);
+    if (firstError) throw new ValidationError(firstError);
+
+    const linesById = keyById(savedLines);
+    for (const { result } of plan.lines) {
+      const isUnchanged = isEmptyObject(pickChangedFields(linesById[result.id] ?? {}, result));
+      if (!isUnchanged) linesById[result.id] = transaction.statLines.putRecord(result);
+    }
+    for (const event of plan.events) transaction.gameEvents.putRecord(event);
+
+    const appliedGame = {
+      ...game,
+      ...(plan.replaceScore ? plan.liveScore : {}),
+      format: pickFormat(session),
+      overtime: game.overtime || isOvertimePeriod(session, session.currentPeriod),
+    };
+    transaction.games.putRecord({
+      ...appliedGame,
+      ...deriveGameFields(appliedGame, Object.values(linesById), [session]),
+    });
+    transaction.liveSessions.putRecord({ ...session, ...plan.liveScore, state: 'applied' });
+  });
+}

@@ -1,0 +1,27 @@
+export const keyById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+
+/** Returns a Map from `getKey(item)` to the items with that key. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Returns the fields of `current` whose JSON value differs from `baseline`. */
+export function pickChangedFields(baseline, current) {
+  const hasChanged = ([field, value]) =>
+    value !== baseline[field] && JSON.stringify(value) !== JSON.stringify(baseline[field]);
+  return Object.fromEntries(Object.entries(current).filter(hasChanged));
+}
+
+export const isEmptyObject = (object) => Object.keys(object).length === 0;
+
+export const toggleItem = (items, item) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+/** Converts `{ [value]: label }` to the `{ value, label }` list that choice controls take. */
+export const toOptions = (labelsByValue) => Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
