@@ -1,0 +1,22 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FontLoader } from './src/components/layout/FontLoader';
+import { DialogProvider } from './src/context/DialogContext';
+import { PaletteProvider } from './src/context/PaletteContext';
+import { ServiceProvider } from './src/context/ServiceContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export function App({ device }) {
+  return (
+    <SafeAreaProvider>
+      <ServiceProvider device={device}>
+        <PaletteProvider>
+          <FontLoader>
+            <DialogProvider>
+              <RootNavigator />
+            </DialogProvider>
+          </FontLoader>
+        </PaletteProvider>
+      </ServiceProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { Component } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+function CrashMessage({ onRetry, onBack }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.container}>
+      <EmptyState icon="warning" title="This screen ran into a problem" message="Your saved records are not affected.">
+        <Button label="Try again" icon="retry" onPress={onRetry} />
+        {onBack && <Button variant="secondary" label="Go back" onPress={onBack} />}
+      </EmptyState>
+    </View>
+  );
+}
+
+/** The error boundary around each screen and dialog. */
+export class CrashBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashMessage onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />;
+  }
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  container: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', backgroundColor: palette.page },
+}));

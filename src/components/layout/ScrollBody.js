@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { CONTENT_MAX_WIDTH_DP, SPACING } from '../../styles/tokens';
+
+export function ScrollBody(scrollViewProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH_DP,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+});

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { formatFullName, formatJersey, getPlayerSearchText, POSITION_LABELS } from '../../models/player';
+import { toggleItem } from '../../utils/collections';
+import { filterBySearch, formatCount } from '../../utils/text';
+import { DialogCard } from '../dialogs/DialogCard';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { SearchField } from '../ui/SearchField';
+import { CheckboxRow } from '../ui/ToggleRows';
+import { Typography } from '../ui/Typography';
+
+export function PlayerCheckboxRow({ player, ...rowProps }) {
+  const name = formatFullName(player);
+  const label = name === formatJersey(player) ? name : `${formatJersey(player)} ${name}`.trim();
+  const position = (
+    <Typography variant="small" color="muted">
+      {POSITION_LABELS[player.position]}
+    </Typography>
+  );
+  return <CheckboxRow label={label} trailing={position} {...rowProps} />;
+}
+
+/** Lets the user choose several of `players`. Closes with the chosen ids, in the order of `players`. */
+export function PlayerChecklistDialog({ title, players, onClose }) {
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState([]);
+  const matches = filterBySearch(players, query, getPlayerSearchText);
+  const matchIds = matches.map((player) => player.id);
+
+  function setAllSelected(isSelected) {
+    const otherIds = selectedIds.filter((id) => !matchIds.includes(id));
+    setSelectedIds(isSelected ? [...otherIds, ...matchIds] : otherIds);
+  }
+
+  const confirmButton = (
+    <Button
+      label={`Add ${formatCount(selectedIds.length, 'player')}`}
+      disabled={selectedIds.length === 0}
+      onPress={() => onClose(players.map((player) => player.id).filter((id) => selectedIds.includes(id)))}
+    />
+  );
+  return (
+    <DialogCard title={title} hasOwnList onCancel={onClose} confirmButton={confirmButton}>
+      <SearchField label="Search players" placeholder="Name, number or position" value={query} onChange={setQuery} />
+      {matches.length > 0 && (
+        <CheckboxRow
+          label="Select all"
+          value={matchIds.every((id) => selectedIds.includes(id))}
+          onChange={setAllSelected}
+        />
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={(player) => player.id}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<EmptyState icon="player" title="No players to add" />}
+        renderItem={({ item: player }) => (
+          <PlayerCheckboxRow
+            player={player}
+            value={selectedIds.includes(player.id)}
+            onChange={() => setSelectedIds((ids) => toggleItem(ids, player.id))}
+          />
+        )}
+      />
+    </DialogCard>
+  );
+}

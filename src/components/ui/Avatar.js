@@ -1,0 +1,36 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useImageUri } from '../../hooks/queries/useImageUri';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { RADIUS } from '../../styles/tokens';
+import { Typography } from './Typography';
+
+function AvatarImage({ imageName }) {
+  const uri = useImageUri(imageName);
+  return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
+}
+
+/** Shows the stored image `imageName`, or else `text` (initials or a jersey number). */
+export function Avatar({ text, imageName, size = 44 }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+      {imageName ? (
+        <AvatarImage imageName={imageName} />
+      ) : (
+        <Typography variant="number" color="info" allowFontScaling={false}>
+          {text}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.infoSurface,
+  },
+}));

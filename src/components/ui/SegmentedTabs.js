@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { RADIUS, SPACING } from '../../styles/tokens';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+/** `options` are `{ value, label }`. */
+export function SegmentedTabs({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.list}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            label={option.label}
+            style={[styles.tab, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}
+          >
+            <Typography
+              variant="bodyBold"
+              color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={1.2}
+              isCentered
+            >
+              {option.label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  list: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.card,
+  },
+  tab: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+  selected: { backgroundColor: palette.primary },
+}));

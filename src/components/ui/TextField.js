@@ -1,0 +1,26 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { SPACING } from '../../styles/tokens';
+import { Field, useInputStyles } from './Field';
+
+export function TextField({ label, value, onChange, error, hint, multiline = false, style, ...inputProps }) {
+  const inputStyles = useInputStyles();
+  const palette = usePalette();
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        multiline={multiline}
+        placeholderTextColor={palette.muted}
+        style={[inputStyles.box, inputStyles.text, error && inputStyles.invalid, multiline && styles.multiline, style]}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

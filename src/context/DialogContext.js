@@ -1,0 +1,58 @@
+import { createContext, use, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
+import { DialogOverlay } from '../components/dialogs/DialogOverlay';
+import { MenuDialog } from '../components/dialogs/MenuDialog';
+
+const DialogContext = createContext(null);
+
+function createDialogApi(setDialogs) {
+  let nextKey = 0;
+
+  /** Renders `<Component {...props} onClose />`. Resolves to onClose's argument, or undefined if dismissed. */
+  function showDialog(Component, props = {}) {
+    Keyboard.dismiss();
+    nextKey += 1;
+    const key = nextKey;
+    return new Promise((resolve) => {
+      function closeDialog(result) {
+        setDialogs((dialogs) => dialogs.filter((dialog) => dialog.key !== key));
+        resolve(result);
+      }
+      setDialogs((dialogs) => [...dialogs, { key, Component, props, closeDialog }]);
+    });
+  }
+
+  return {
+    showDialog,
+    /** Takes `{ title, message, confirmLabel, cancelLabel, isDestructive }` and resolves to a boolean. */
+    requestConfirmation: async (props) => (await showDialog(ConfirmDialog, props)) === true,
+    showAlert: ({ title, message }) =>
+      showDialog(ConfirmDialog, { title, message, confirmLabel: 'OK', cancelLabel: null }),
+    /** Each of `items` is `{ label, description, icon, isDestructive, onSelect }`. Falsy items are skipped. */
+    showMenu: async (props) => (await showDialog(MenuDialog, props))?.onSelect(),
+  };
+}
+
+// Dialogs are overlays rather than native Modals: iOS drops a share sheet or picker presented while a Modal closes.
+export function DialogProvider({ children }) {
+  const [dialogs, setDialogs] = useState([]);
+  const [api] = useState(() => createDialogApi(setDialogs));
+
+  return (
+    <DialogContext value={api}>
+      <View style={styles.content} aria-hidden={dialogs.length > 0} collapsable={false}>
+        {children}
+      </View>
+      {dialogs.map(({ key, Component, props, closeDialog }, index) => (
+        <DialogOverlay key={key} isTopmost={index === dialogs.length - 1} onDismiss={closeDialog}>
+          <Component {...props} onClose={closeDialog} />
+        </DialogOverlay>
+      ))}
+    </DialogContext>
+  );
+}
+
+export const useDialogs = () => use(DialogContext);
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export const documents = {
+  /** Resolves to `{ name, sizeBytes, readText, readBytes }`, or to null if cancelled. */
+  async pickDocument() {
+    // Android's type filters hide many JSON and CSV files, so callers validate the content instead.
+    const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    if (canceled) return null;
+    const file = new File(assets[0].uri);
+    return { name: assets[0].name, sizeBytes: file.size, readText: () => file.text(), readBytes: () => file.bytes() };
+  },
+};

@@ -1,0 +1,8 @@
+import { getTeamWithRoster, listTeams } from '../../services/teamService';
+import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
+
+export const useTeams = () => useStoreQuery('teams', listTeams);
+
+export const useTeamWithRoster = (teamId) => useStoreQuery('teamWithRoster', getTeamWithRoster, teamId);
+
+export const useTeamSnapshot = (teamId) => useSnapshotQuery('teamWithRoster', getTeamWithRoster, teamId);

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onBack` in place of Android's default back action while `isEnabled`. */
+export function useHardwareBack(isEnabled, onBack) {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

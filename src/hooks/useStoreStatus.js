@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { useServiceContext } from '../context/ServiceContext';
+
+/** Returns `{ saveError, blockedEntryCount }`. */
+export function useStoreStatus() {
+  const { store } = useServiceContext();
+  return useSyncExternalStore(
+    (listener) => store.subscribeToStatus(listener),
+    () => store.getStatus(),
+  );
+}

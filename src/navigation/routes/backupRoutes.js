@@ -1,0 +1,3 @@
+export const BACKUP_ROUTES = {};
+
+export const BACKUP_MENU_LINKS = [];

@@ -1,0 +1,3 @@
+export const CONTACT_ROUTES = {};
+
+export const CONTACT_MENU_LINKS = [];

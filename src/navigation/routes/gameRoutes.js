@@ -1,0 +1,3 @@
+export const GAME_TABS = {};
+
+export const GAME_ROUTES = {};

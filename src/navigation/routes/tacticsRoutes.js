@@ -1,0 +1,3 @@
+export const TACTICS_TABS = {};
+
+export const TACTICS_ROUTES = {};

@@ -1,0 +1,61 @@
+const SHARED_COLORS = {
+  primary: '#2563eb',
+  onPrimary: '#ffffff',
+  dangerFill: '#b91c1c',
+  onHero: '#f8fafc',
+  onHeroMuted: '#cbd5e1',
+  heroTile: 'rgba(255, 255, 255, 0.08)',
+  heroEdge: 'rgba(255, 255, 255, 0.18)',
+  backdrop: 'rgba(2, 6, 23, 0.6)',
+  ball: '#f97316',
+  turf: '#166534',
+};
+
+export const LIGHT_PALETTE = Object.freeze({
+  ...SHARED_COLORS,
+  scheme: 'light',
+  page: '#f8fafc',
+  card: '#ffffff',
+  edge: '#e2e8f0',
+  inputEdge: '#8794a8',
+  text: '#111827',
+  muted: '#4b5563',
+  link: '#1d4ed8',
+  hero: '#0f172a',
+  neutral: '#334155',
+  neutralSurface: '#e9eef5',
+  info: '#1d4ed8',
+  infoSurface: '#dbeafe',
+  success: '#166534',
+  successSurface: '#dcfce7',
+  warning: '#92400e',
+  warningSurface: '#fef3c7',
+  danger: '#b91c1c',
+  dangerSurface: '#fee2e2',
+});
+
+export const DARK_PALETTE = Object.freeze({
+  ...SHARED_COLORS,
+  scheme: 'dark',
+  page: '#0b0f14',
+  card: '#1a2332',
+  edge: '#334155',
+  inputEdge: '#64748b',
+  text: '#f1f5f9',
+  muted: '#a3b1c6',
+  link: '#93c5fd',
+  hero: '#243044',
+  neutral: '#cbd5e1',
+  neutralSurface: '#2b3749',
+  info: '#bfdbfe',
+  infoSurface: '#1e3560',
+  success: '#86efac',
+  successSurface: '#14452a',
+  warning: '#fcd34d',
+  warningSurface: '#45290a',
+  danger: '#fca5a5',
+  dangerSurface: '#521a1a',
+});
+
+/** `tone` is neutral, info, success, warning or danger. */
+export const getToneSurface = (palette, tone) => palette[`${tone}Surface`];

@@ -1,0 +1,69 @@
+import { createTestContext, foldCompletely } from '../../support/testContext';
+
+export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
+export const TABLET_VIEWPORT = { width: 1024, height: 768 };
+
+/**
+ * Opens the preview. If given, `seedRecords(context)` first runs against an in-memory device, whose files are then
+ * copied into the browser. Resolves to the result of `seedRecords`.
+ */
+export async function openApp(page, seedRecords, { url = '/' } = {}) {
+  await page.goto(url);
+  if (!seedRecords) return undefined;
+
+  const context = createTestContext({ startTimeMs: await page.evaluate(() => Date.now()) });
+  const result = await seedRecords(context);
+  await foldCompletely(context);
+  const files = [...context.device.files.contents].map(([path, bytes]) => [path, bytes.toString('base64')]);
+  await page.evaluate(async (entries) => {
+    for (const [path, base64] of entries) await window.previewDevice.files.writeBase64(path, base64);
+  }, files);
+  await page.reload();
+  return result;
+}
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+/** Covered screens stay mounted, so text queries are limited to what is visible. */
+export const getVisibleText = (scope, text) => scope.getByText(text, { exact: true }).filter({ visible: true });
+
+export const pressButton = (scope, name) => getButton(scope, name).click();
+
+export const pressDialogButton = (page, name) => pressButton(page.getByRole('dialog'), name);
+
+export const chooseRadio = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+export async function openMoreItem(page, name) {
+  await openTab(page, 'More');
+  await pressButton(page, name);
+}
+
+/** Fills each textbox named by a key of `valuesByLabel`. */
+export async function fillFields(scope, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) await getTextbox(scope, label).fill(String(value));
+}
+
+/** Locates a DataTable cell. */
+export const getTableCell = (scope, rowLabel, columnLabel) =>
+  scope.getByRole('row', { name: rowLabel, exact: true }).getByRole('cell', { name: `${rowLabel}, ${columnLabel}: ` });
+
+export const overwriteFile = (page, path, text) =>
+  page.evaluate((args) => window.previewDevice.files.writeText(...args), [path, text]);
+
+/** Makes every text write fail until the returned function is called. */
+export async function simulateFullDisk(page) {
+  const originalWriteText = await page.evaluateHandle(() => {
+    const { files } = window.previewDevice;
+    const { writeText } = files;
+    files.writeText = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+    return writeText;
+  });
+  return () =>
+    page.evaluate((writeText) => {
+      window.previewDevice.files.writeText = writeText;
+    }, originalWriteText);
+}
