@@ -1,3 +1,5 @@
+import { formatPeriod } from '../gameFormat';
+
 export const STARTING_SCORE_RANGE = { min: 0, max: 99 };
 
 export const isApplied = (session) => session.state === 'applied';
@@ -24,3 +26,7 @@ export function createLiveSession({ id, gameId, createdAt, setup, roles, startPe
     theirScore: setup.startTheir,
   };
 }
+
+/** "Q3", or "Final" once the game has ended. */
+export const formatSessionStage = (session) =>
+  session.state === 'ended' ? 'Final' : formatPeriod(session, session.currentPeriod);

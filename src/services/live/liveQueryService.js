@@ -3,6 +3,7 @@ import { findRedoTarget, findUndoTarget, listActiveActions } from '../../models/
 import { getSyncFields, needsClockSync } from '../../models/live/gameClock';
 import { compareSessionsOldestFirst, isApplied } from '../../models/live/liveSession';
 import { computeLiveCounters, computeLiveScore, findCurrentGoalkeeperId } from '../../models/live/liveTotals';
+import { schedulePenalties } from '../../models/live/penalties';
 import { comparePlayersByJersey } from '../../models/player';
 import { liveActionSchema } from '../../models/schemas/liveActionSchema';
 import { liveSessionSchema } from '../../models/schemas/liveSessionSchema';
@@ -35,6 +36,7 @@ export async function getLiveState({ store, device }, sessionId) {
     score: computeLiveScore(session, activeActions),
     countersByLine: computeLiveCounters(session, activeActions),
     goalkeeperId: findCurrentGoalkeeperId(session, activeActions),
+    penaltySchedule: schedulePenalties(session, activeActions),
     undoTarget: findUndoTarget(actions),
     redoTarget: findRedoTarget(actions),
   };

@@ -1,0 +1,11 @@
+import { getApplySource } from '../../services/live/liveApplyService';
+import { getLiveParticipants, getLiveSetup, getLiveState } from '../../services/live/liveQueryService';
+import { useSnapshotQuery, useStoreQuery } from '../queries/useStoreQuery';
+
+export const useLiveState = (sessionId) => useStoreQuery('liveState', getLiveState, sessionId);
+
+export const useLiveParticipants = (sessionId) => useStoreQuery('liveParticipants', getLiveParticipants, sessionId);
+
+export const useLiveSetup = (gameId) => useSnapshotQuery('liveSetup', getLiveSetup, gameId);
+
+export const useApplySource = (sessionId) => useSnapshotQuery('applySource', getApplySource, sessionId);

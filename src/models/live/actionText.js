@@ -1,0 +1,48 @@
+import { joinParts } from '../../utils/text';
+import { formatDuration } from '../gameFormat';
+import { formatJersey, formatPlayerLabel, getShortName } from '../player';
+import { STATS_BY_KEY, ZERO_COUNTERS } from '../stats';
+import { getActionSide, LIVE_ACTIONS } from './liveActionTypes';
+
+const SUMMARY_STAT_KEYS = {
+  field: ['goals', 'assists', 'shots', 'groundBalls'],
+  goalkeeper: ['saves', 'goalsAllowed', 'groundBalls'],
+  team: ['clears', 'clearsFailed', 'turnovers'],
+};
+
+function getActionLabel(action) {
+  if (action.action === 'inGoal' && !action.playerId) return 'Empty net';
+  const label = (action.action === 'card' && action.detail) || LIVE_ACTIONS[action.action].label;
+  if (!action.side || action.playerId) return label;
+  return `${action.side === 'us' ? 'Our' : 'Their'} ${label.toLowerCase()}`;
+}
+
+function isTeamLineAction(action) {
+  const { counters, creditsGoalkeeper } = LIVE_ACTIONS[action.action];
+  return !action.playerId && counters.length > 0 && !creditsGoalkeeper;
+}
+
+/** Returns `{ title, detail }` for a timeline, such as "Goal" and "#22 Grant · assist #3 Patel". */
+export function describeAction(action, playersById) {
+  const playerLabel = (action.playerId || isTeamLineAction(action)) && formatPlayerLabel(playersById[action.playerId]);
+  const detail = joinParts(
+    playerLabel && action.action === 'theirGoal' ? `${playerLabel} in goal` : playerLabel,
+    action.assistPlayerId && `assist ${formatPlayerLabel(playersById[action.assistPlayerId])}`,
+    action.freePosition && 'free position',
+    action.durationSec && formatDuration(action.durationSec),
+  );
+  return { title: getActionLabel(action), detail };
+}
+
+/** A few words for an Undo button, such as "#22 ground ball". */
+export function describeActionBriefly(action, playersById) {
+  const label = getActionLabel(action).toLowerCase();
+  const player = getActionSide(action) === 'us' && playersById[action.playerId];
+  if (player) return `${formatJersey(player) || getShortName(player)} ${label}`;
+  return isTeamLineAction(action) ? `team ${label}` : label;
+}
+
+/** "2 G · 1 A · 5 Sh · 3 GB". `role` is field, goalkeeper or team. */
+export function summarizeCounters(role, counters = ZERO_COUNTERS) {
+  return joinParts(...SUMMARY_STAT_KEYS[role].map((key) => `${counters[key]} ${STATS_BY_KEY[key].abbreviation}`));
+}
