@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 const UTI_BY_MIME_TYPE = {
   'application/pdf': 'com.adobe.pdf',
@@ -8,11 +8,31 @@ const UTI_BY_MIME_TYPE = {
   'text/plain': 'public.plain-text',
 };
 
-/** `path` is relative to `cacheFiles`. Neither platform reports a cancelled file share. */
+// On iOS, Share.share never settles if the user picks an app and then cancels in it.
+const TEXT_SHARE_TIMEOUT_MS = 1000;
+
+/**
+ * `path` is relative to `cacheFiles`. Neither platform reports a cancelled file share. On an iPad both libraries
+ * anchor the popover to the root view themselves.
+ */
 export function createSharing(cacheFiles) {
-  return {
-    shareFile: async ({ path, mimeType }) =>
-      shareAsync(await cacheFiles.getFileUri(path), { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] }),
-    shareText: (message) => Share.share({ message }),
-  };
+  let previousShare = Promise.resolve();
+
+  async function openShareSheet({ path, mimeType }) {
+    await shareAsync(await cacheFiles.getFileUri(path), { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
+  }
+
+  function enqueueShare(file) {
+    const share = previousShare.then(() => openShareSheet(file));
+    previousShare = share.catch(() => {});
+    return share;
+  }
+
+  function shareText(message) {
+    const timeout = new Promise((resolve) => setTimeout(resolve, TEXT_SHARE_TIMEOUT_MS));
+    return Promise.race([Share.share({ message }), timeout]);
+  }
+
+  // Android rejects a share while another sheet is open, whereas iOS presents it on top.
+  return { shareFile: Platform.OS === 'android' ? enqueueShare : openShareSheet, shareText };
 }
