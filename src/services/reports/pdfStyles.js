@@ -26,14 +26,20 @@ svg { display: block; width: 100%; }
 .brand { display: flex; flex: none; align-self: flex-start; align-items: center; gap: 4pt; font-size: 8pt; }
 .brand svg { width: 11pt; height: 11pt; }
 
-table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; line-height: 1.2; }
+.highlights { display: flex; gap: 6pt; padding-top: 9pt; }
+.highlights div { flex: 1; max-width: 25%; padding: 4pt 7pt; border: 0.75pt solid var(--edge); border-radius: 6pt; }
+.highlights .muted { font-size: 7.5pt; white-space: nowrap; }
+.highlights .numeric { font-size: 17pt; line-height: 1.1; white-space: nowrap; }
+
+table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height: 1.2; }
 tr { break-inside: avoid; }
-th, td { padding: 1.7pt 4pt 1.7pt 0; text-align: right; }
+th, td { padding: 1.7pt 0.4em 1.7pt 0; text-align: right; white-space: nowrap; }
 td { font-variant-numeric: tabular-nums; }
-th.text, td.text { padding-left: 4pt; text-align: left; font-variant-numeric: normal; }
-thead th { padding-top: 4pt; border-bottom: 1pt solid var(--text); color: var(--muted); font-size: 7.5pt; }
+th.text, td.text { padding-left: 4pt; text-align: left; white-space: normal; font-variant-numeric: normal; }
+thead th { padding-top: 4pt; border-bottom: 1pt solid var(--text); color: var(--muted); font-size: 0.9em; }
 tbody tr:nth-child(even) { background: var(--tint); }
 tbody tr.total { border-top: 1pt solid var(--text); background: none; }
 .legend { padding: 4pt 4pt 0; color: var(--muted); font-size: 7pt; }
 .legend span { white-space: nowrap; }
+.footnote { padding: 7pt 4pt 0; font-size: 8pt; }
 `;

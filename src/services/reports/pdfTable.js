@@ -1,29 +1,51 @@
 import { markup } from './markup';
 
-// WebKit, which prints on iOS, neither repeats a table's header nor keeps its rows whole. A long table is therefore
-// rendered as several blocks, each with its own header and short enough to stay on one page.
-const MAX_BLOCK_ROW_COUNT = 28;
-const MIN_LABEL_LENGTH = 14;
-const MAX_TEXT_LENGTH = 26;
-const CELL_PADDING_LENGTH = 2;
+/** The width between the margins of a portrait page. */
+const DEFAULT_WIDTH_PT = 540;
+const MAX_FONT_SIZE_PT = 8.5;
+/** Barlow's mean character width, with an allowance for iOS, which lays text out about 7% larger. */
+const CHARACTER_WIDTH_EM = 0.52;
+const MAX_TEXT_LENGTH = 28;
+const CELL_PADDING_LENGTH = 1.5;
+const DEFAULT_BLOCK_LINE_COUNT = 30;
 
-/** Splits `rows` into the fewest blocks of near-equal size. */
-function splitRows(rows, maxRowCount) {
-  const blockCount = Math.ceil(rows.length / maxRowCount);
-  const getStartIndex = (blockIndex) => Math.ceil((blockIndex * rows.length) / blockCount);
-  return Array.from({ length: blockCount }, (_, index) => rows.slice(getStartIndex(index), getStartIndex(index + 1)));
-}
-
-/** Widths are proportional to each column's longest text, so that any table fits the page and its blocks align. */
-function renderColumnWidths({ columns, rows }) {
-  const getLongestLength = (getText, minLength) =>
-    rows.reduce((longest, row) => Math.max(longest, String(getText(row)).length), minLength);
+/**
+ * Sizes each column in proportion to its longest text, and reduces the font until they all fit `widthPt`. The first
+ * of `fractions` belongs to the label column.
+ */
+function measureColumns({ columns, rows }, rowHeading, widthPt) {
+  const measureColumn = (heading, getText) =>
+    rows.reduce((longest, row) => Math.max(longest, String(getText(row)).length), Math.max(heading.length, 2));
   const lengths = [
-    getLongestLength((row) => row.label, MIN_LABEL_LENGTH),
-    ...columns.map((column, index) => getLongestLength((row) => row.cells[index], column.abbreviation.length)),
+    measureColumn(rowHeading, (row) => row.label),
+    ...columns.map((column, index) => measureColumn(column.abbreviation, (row) => row.cells[index])),
   ].map((length) => Math.min(length, MAX_TEXT_LENGTH) + CELL_PADDING_LENGTH);
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
-  return lengths.map((length) => markup`<col style="width: ${((length * 100) / totalLength).toFixed(2)}%">`);
+  return {
+    fractions: lengths.map((length) => length / totalLength),
+    fontSizePt: Math.min(MAX_FONT_SIZE_PT, widthPt / (totalLength * CHARACTER_WIDTH_EM)),
+  };
+}
+
+function estimateLineCount(row) {
+  const lengths = [row.label, ...row.cells].map((text) => String(text).length);
+  return Math.ceil(Math.max(1, ...lengths) / MAX_TEXT_LENGTH);
+}
+
+/**
+ * WebKit, which prints on iOS, neither repeats a table's header nor keeps its rows whole. A long table is therefore
+ * split into blocks of near-equal height, each with its own header and short enough to stay on one page.
+ */
+function splitRows(rows, blockLineCount) {
+  const lineCounts = rows.map(estimateLineCount);
+  const totalLineCount = lineCounts.reduce((sum, lineCount) => sum + lineCount, 0);
+  const blocks = Array.from({ length: Math.ceil(totalLineCount / blockLineCount) }, () => []);
+  let lineIndex = 0;
+  rows.forEach((row, rowIndex) => {
+    blocks[Math.floor((lineIndex * blocks.length) / totalLineCount)].push(row);
+    lineIndex += lineCounts[rowIndex];
+  });
+  return blocks.filter((blockRows) => blockRows.length > 0);
 }
 
 function getColumnClass(column) {
@@ -44,21 +66,36 @@ function renderLegend(columns) {
   return markup`<p class="legend">${entries}</p>`;
 }
 
+/** Replaces the label of each row of `table` (which may be null) whose key is in the Map `labelsByKey`. */
+export function relabelRows(table, labelsByKey) {
+  return (
+    table && { ...table, rows: table.rows.map((row) => ({ ...row, label: labelsByKey.get(row.key) ?? row.label })) }
+  );
+}
+
 /**
  * Renders `table`, which is `{ columns, rows }` as DataTable takes it, or null for no output. A column with `isText`
  * is left-aligned. `hasLegend` spells out the abbreviations below the last row.
  */
-export function renderTable(table, { title, rowHeading, hasLegend, maxBlockRowCount = MAX_BLOCK_ROW_COUNT } = {}) {
+export function renderTable(table, options = {}) {
   if (!table) return null;
+  const {
+    title,
+    rowHeading = '',
+    hasLegend,
+    widthPt = DEFAULT_WIDTH_PT,
+    blockLineCount = DEFAULT_BLOCK_LINE_COUNT,
+  } = options;
   const { columns, rows } = table;
-  const columnWidths = renderColumnWidths(table);
+  const { fractions, fontSizePt } = measureColumns(table, rowHeading, widthPt);
+  const columnWidths = fractions.map((fraction) => markup`<col style="width: ${(fraction * 100).toFixed(2)}%">`);
   const headings = columns.map(
     (column) => markup`<th scope="col" class="${getColumnClass(column)}">${column.abbreviation}</th>`,
   );
-  return splitRows(rows, maxBlockRowCount).map(
+  return splitRows(rows, blockLineCount).map(
     (blockRows, index, blocks) => markup`<div class="unsplit">
       ${index === 0 && title && markup`<h2>${title}</h2>`}
-      <table>
+      <table style="font-size: ${fontSizePt.toFixed(1)}pt">
         <colgroup>${columnWidths}</colgroup>
         <thead><tr><th scope="col" class="text">${rowHeading}</th>${headings}</tr></thead>
         <tbody>${blockRows.map((row) => renderRow(columns, row))}</tbody>

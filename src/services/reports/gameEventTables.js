@@ -1,0 +1,49 @@
+import { formatScore, getGameFormat, getOpponentLabel } from '../../models/game';
+import { computeScoreByPeriod } from '../../models/gameEvent';
+import { formatDuration, formatGameTime } from '../../models/gameFormat';
+import { getTeamLabel } from '../../models/team';
+import { formatReportName } from './reportText';
+
+/** `textsByHeading` maps each further column's heading to one text per event. An empty column is omitted. */
+function buildEventTable({ game, team }, events, textsByHeading) {
+  if (events.length === 0) return null;
+  const teamLabels = events.map((event) => (event.side === 'us' ? getTeamLabel(team) : getOpponentLabel(game)));
+  const columns = Object.entries({ Team: teamLabels, ...textsByHeading }).filter(([, texts]) => texts.some(Boolean));
+  return {
+    columns: columns.map(([heading]) => ({ abbreviation: heading, isText: true })),
+    rows: events.map((event, index) => ({
+      label: formatGameTime(getGameFormat(game), event),
+      cells: columns.map(([, texts]) => texts[index]),
+    })),
+  };
+}
+
+const formatEventPlayer = ({ playersById }, playerId) => (playerId ? formatReportName(playersById[playerId]) : '');
+
+function listRunningScores(goals) {
+  const score = { ourScore: 0, theirScore: 0 };
+  return goals.map((goal) => {
+    score[goal.side === 'us' ? 'ourScore' : 'theirScore'] += 1;
+    return formatScore(score);
+  });
+}
+
+/** The running score is shown only when the goal events account for the game's score. */
+export function buildScoringTable(detail) {
+  const goals = detail.events.filter((event) => event.type === 'goal');
+  return buildEventTable(detail, goals, {
+    Score: computeScoreByPeriod(detail.game, goals) ? listRunningScores(goals) : [],
+    Goal: goals.map((goal) => formatEventPlayer(detail, goal.playerId)),
+    Assist: goals.map((goal) => formatEventPlayer(detail, goal.assistPlayerId)),
+    Detail: goals.map((goal) => goal.detail),
+  });
+}
+
+export function buildInfractionTable(detail) {
+  const infractions = detail.events.filter((event) => event.type === 'infraction');
+  return buildEventTable(detail, infractions, {
+    Player: infractions.map((infraction) => formatEventPlayer(detail, infraction.playerId)),
+    Length: infractions.map(({ durationSec }) => (durationSec ? formatDuration(durationSec) : '')),
+    Detail: infractions.map((infraction) => infraction.detail),
+  });
+}

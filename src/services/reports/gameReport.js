@@ -1,0 +1,91 @@
+import { buildBoxScore, buildPeriodTable } from '../../models/boxScore';
+import { computeTotals } from '../../models/figures';
+import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
+import { computeScoreByPeriod } from '../../models/gameEvent';
+import { formatLongDate } from '../../models/localDate';
+import { getTeamLabel } from '../../models/team';
+import { joinParts } from '../../utils/text';
+import { buildInfractionTable, buildScoringTable } from './gameEventTables';
+import { markup } from './markup';
+import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
+import { listHighlights, renderHighlights } from './pdfHighlights';
+import { relabelRows, renderTable } from './pdfTable';
+import { formatGameFileTitle, formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
+import { formatReportName } from './reportText';
+
+const GAME_REPORT_STYLES = markup`
+.scoreboard { display: flex; align-items: center; gap: 12pt; padding-top: 8pt; }
+.final-score { font-size: 44pt; line-height: 1; white-space: nowrap; }
+.outcome { padding: 2pt 9pt 3pt; border: 1pt solid var(--text); border-radius: 10pt; white-space: nowrap; }
+.periods { flex: 0 1 56%; margin-left: auto; }
+.note-block { margin-top: 5pt; padding-left: 8pt; border-left: 2pt solid var(--edge); }
+`;
+
+const hasNotes = (record) => record.notes.trim() !== '';
+
+function renderScoreboard({ game, team, events }) {
+  const tally = computeScoreByPeriod(game, events);
+  const periodTable =
+    tally &&
+    buildPeriodTable({ tally, score: game, teamLabel: getTeamLabel(team), opponentLabel: getOpponentLabel(game) });
+  return markup`<div class="scoreboard">
+    ${hasScore(game) && markup`<p class="final-score numeric">${formatScore(game)}</p>`}
+    <strong class="outcome">${formatOutcome(game)}</strong>
+    <div class="periods">${renderTable(periodTable, { rowHeading: 'Score by period', widthPt: 290 })}</div>
+  </div>`;
+}
+
+function renderBoxScore(detail) {
+  const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
+  const namesByLineId = new Map(
+    detail.lines.map((line) => [line.id, formatReportName(detail.playersById[line.playerId])]),
+  );
+  const renderPlayerTable = (table, title) =>
+    renderTable(relabelRows(table, namesByLineId), { title, rowHeading: 'Player', hasLegend: true });
+  const absentNames = absentPlayers.map(formatReportName).join(', ');
+  return [
+    renderPlayerTable(field, 'Field'),
+    renderPlayerTable(goalkeepers, 'Goalkeepers'),
+    absentNames && markup`<p class="footnote"><strong>Did not play:</strong> ${absentNames}</p>`,
+  ];
+}
+
+function renderNotes({ game, lines, playersById }, { includeGameNotes, includeLineNotes }) {
+  const notes = [];
+  if (includeGameNotes && hasNotes(game)) notes.push({ heading: 'Game', text: game.notes });
+  for (const line of includeLineNotes ? lines.filter(hasNotes) : [])
+    notes.push({ heading: formatReportName(playersById[line.playerId]), text: line.notes });
+  return notes.map(
+    ({ heading, text }, index) => markup`<div class="unsplit">
+      ${index === 0 && markup`<h2>Notes</h2>`}
+      <div class="note-block"><h3>${heading}</h3><p class="note">${text.trim()}</p></div>
+    </div>`,
+  );
+}
+
+/** Resolves to the kinds of notes that the game's report could include. */
+export async function findReportNotes(context, gameId) {
+  const { game, lines } = await loadReportedGame(context, gameId);
+  return { hasGameNotes: hasNotes(game), hasLineNotes: lines.some(hasNotes) };
+}
+
+/** Shares the game's PDF. Notes are omitted unless `noteChoices` sets `includeGameNotes` or `includeLineNotes`. */
+export async function shareGameReport(context, gameId, noteChoices = {}) {
+  const detail = await loadReportedGame(context, gameId);
+  const { game, team, lines, athlete } = detail;
+  const body = [
+    renderPageHeader({
+      eyebrow: joinParts('Game report', game.season),
+      title: formatMatchup(detail),
+      subtitle: joinParts(athlete && team?.name, formatLongDate(game.date), game.venue),
+      imageUri: await readImageDataUri(context, team?.logoUri),
+    }),
+    renderScoreboard(detail),
+    renderHighlights(listHighlights(computeTotals(lines), athlete ? lines[0].role : 'team')),
+    renderBoxScore(detail),
+    renderTable(buildScoringTable(detail), { title: 'Scoring summary', rowHeading: 'Time left' }),
+    renderTable(buildInfractionTable(detail), { title: 'Infractions', rowHeading: 'Time left' }),
+    renderNotes(detail, noteChoices),
+  ];
+  await sharePdf(context, { title: formatGameFileTitle(detail), body, styles: GAME_REPORT_STYLES });
+}

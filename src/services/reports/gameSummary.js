@@ -1,0 +1,48 @@
+import { computeTotals, FIGURES } from '../../models/figures';
+import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
+import { computeScoreByPeriod } from '../../models/gameEvent';
+import { formatLongDate } from '../../models/localDate';
+import { comparePlayersByJersey, formatPlayerLabel } from '../../models/player';
+import { getTeamLabel } from '../../models/team';
+import { joinParts } from '../../utils/text';
+import { formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
+import { describeTotals, formatReportName, joinParagraphs } from './reportText';
+
+const CREDITED_STAT_KEYS = ['goals', 'assists', 'saves'];
+
+function describeResult(detail) {
+  const { game, team, events } = detail;
+  const scoreLine = `${team?.name ?? getTeamLabel(team)} ${game.ourScore}, ${getOpponentLabel(game)} ${game.theirScore}`;
+  const tally = computeScoreByPeriod(game, events);
+  const periodScores = tally?.labels.map(
+    (label, index) => `${label} ${formatScore({ ourScore: tally.us[index], theirScore: tally.them[index] })}`,
+  );
+  return [
+    hasScore(game) ? scoreLine : formatMatchup(detail),
+    joinParts(formatOutcome(game), formatLongDate(game.date), game.venue),
+    periodScores?.join(', '),
+  ];
+}
+
+/** "Goals: #22 Grant (3), #3 Patel (2)", or false if no player has the counter `key`. */
+function describeContributors({ lines, playersById }, key) {
+  const credits = lines
+    .filter((line) => line.playerId && line[key] > 0)
+    .map((line) => ({ player: playersById[line.playerId], count: line[key] }))
+    .sort((left, right) => right.count - left.count || comparePlayersByJersey(left.player, right.player))
+    .map(({ player, count }) => `${formatPlayerLabel(player)} (${count})`);
+  return credits.length > 0 && `${FIGURES[key].label}: ${credits.join(', ')}`;
+}
+
+function describeStats(detail) {
+  const totalLines = describeTotals(computeTotals(detail.lines));
+  if (totalLines.length === 0) return [];
+  if (detail.athlete) return [[formatReportName(detail.athlete), ...totalLines]];
+  return [CREDITED_STAT_KEYS.map((key) => describeContributors(detail, key)), ['Totals', ...totalLines]];
+}
+
+/** Shares a few lines of plain text about the game, for a team chat. */
+export async function shareGameSummary(context, gameId) {
+  const detail = await loadReportedGame(context, gameId);
+  await context.device.sharing.shareText(joinParagraphs([describeResult(detail), ...describeStats(detail)]));
+}
