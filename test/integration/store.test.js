@@ -65,6 +65,34 @@ describe('saving', () => {
     expect(await listIds(restartContext(context), 'games')).toEqual(['a', 'b']);
   });
 
+  test('a save that changes nothing waits for the pending save before it', async () => {
+    const context = createTestContext();
+    simulateFullDisk(context.device.files);
+    putRecord(context, 'games', { id: 'a' });
+    const onAcknowledged = jest.fn();
+    context.store.runTransaction(['games'], () => {}).then(onAcknowledged);
+    await flushPromises();
+    expect(onAcknowledged).not.toHaveBeenCalled();
+  });
+
+  test('a removal overrides an earlier put in the same transaction', async () => {
+    const context = createTestContext();
+    await context.store.runTransaction(['games'], ({ games }) => {
+      games.putRecord({ id: 'a' });
+      games.removeRecord('a');
+    });
+    expect(await listIds(restartContext(context), 'games')).toEqual([]);
+  });
+
+  test('a put overrides an earlier patch in the same transaction', async () => {
+    const context = await createContextWithGames(['a']);
+    await context.store.runTransaction(['games'], ({ games }) => {
+      games.patchRecord('a', { venue: 'patched' });
+      games.putRecord({ id: 'a', venue: 'replaced' });
+    });
+    expect(await listRecords(restartContext(context), 'games')).toMatchObject([{ venue: 'replaced' }]);
+  });
+
   test('an index follows a record whose key changes', async () => {
     const context = createTestContext();
     await putRecord(context, 'games', { id: 'a', mode: 'coach' });
@@ -90,10 +118,35 @@ describe('folding', () => {
     expect(await listJournal(context)).toHaveLength(3);
   });
 
-  test('a second fold leaves only the newest entry', async () => {
+  test('a second fold leaves one empty entry with the highest number', async () => {
     const context = await createContextWithGames(['a', 'b', 'c']);
     await foldCompletely(context);
-    expect(await listJournal(context)).toEqual(['0000000003.json']);
+    expect(await listJournal(context)).toEqual(['0000000004.json']);
+    expect(JSON.parse(await context.device.files.readText('journal/0000000004.json')).changes).toEqual({});
+  });
+
+  test('a single entry is folded', async () => {
+    const context = await createContextWithGames(['a']);
+    await foldCompletely(context);
+    expect((await context.device.files.listFiles('collections')).sort()).toEqual(['games.bak', 'games.json']);
+  });
+
+  test('a folded store writes nothing after a restart', async () => {
+    const context = await createContextWithGames(['a', 'b']);
+    await foldCompletely(context);
+    context.device.files.beforeMutation = jest.fn();
+    await foldCompletely(restartContext(context));
+    expect(context.device.files.beforeMutation).not.toHaveBeenCalled();
+  });
+
+  test('releasing a fold lock twice does not release another lock', async () => {
+    const context = await createContextWithGames(['a', 'b']);
+    const releaseLock = context.store.acquireFoldLock();
+    context.store.acquireFoldLock();
+    releaseLock();
+    releaseLock();
+    await context.store.foldJournal();
+    expect(await context.device.files.listFiles('collections')).toEqual([]);
   });
 
   test('a fold lock prevents any write', async () => {
@@ -156,6 +209,17 @@ describe('an unreadable collection', () => {
     await context.store.restorePreviousCopy('games');
     expect(await listIds(context, 'games')).toEqual(['a', 'b', 'c']);
     expect(listQuarantinedTexts(context)).toEqual(['{"trunc']);
+  });
+
+  test('has two copies again after a restore and a fold', async () => {
+    const context = await createContextWithGames(['a']);
+    await foldCompletely(context);
+    await context.device.files.writeText('collections/games.json', '');
+    const restarted = restartContext(context);
+    await restarted.store.restorePreviousCopy('games');
+    await listIds(restarted, 'games');
+    await foldCompletely(restarted);
+    expect((await context.device.files.listFiles('collections')).sort()).toEqual(['games.bak', 'games.json']);
   });
 
   test('stays empty after a reset and a restart', async () => {

@@ -5,7 +5,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreStatus } from '../../hooks/useStoreStatus';
 import { SPACING } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Notice } from '../ui/Notice';
 
@@ -19,7 +19,7 @@ function BlockedJournalNotice({ blockedEntryCount }) {
     const isConfirmed = await requestConfirmation({
       title: `Set aside ${saveCountText}?`,
       message:
-        'Creasebook will carry on from the last save it can read. The files that are set aside stay on this device.',
+        'Creasebook will carry on from the last save it can read, so your latest changes may be missing. The files that are set aside stay on this device.',
       confirmLabel: 'Set aside',
       isDestructive: true,
     });
@@ -40,13 +40,8 @@ function BlockedJournalNotice({ blockedEntryCount }) {
   );
 }
 
-/** Shown above the focused screen while saves cannot reach the disk. */
-export function StorageNotice() {
+function FailedSaveNotice() {
   const { store } = useServiceContext();
-  const { saveError, blockedEntryCount } = useStoreStatus();
-
-  if (blockedEntryCount > 0) return <BlockedJournalNotice blockedEntryCount={blockedEntryCount} />;
-  if (!saveError) return null;
   return (
     <Notice
       tone="danger"
@@ -55,6 +50,26 @@ export function StorageNotice() {
       style={styles.notice}
     />
   );
+}
+
+function FailedFoldNotice() {
+  const { store } = useServiceContext();
+  return (
+    <Notice
+      tone="warning"
+      message="Storage may be full. Your records are saved, but free some space before the next game."
+      action={<IconButton icon="close" label="Dismiss" color="warning" onPress={() => store.clearFoldError()} />}
+      style={styles.notice}
+    />
+  );
+}
+
+/** Shown above the focused screen while the store cannot write to the disk. */
+export function StorageNotice() {
+  const { saveError, foldError, blockedEntryCount } = useStoreStatus();
+  if (blockedEntryCount > 0) return <BlockedJournalNotice blockedEntryCount={blockedEntryCount} />;
+  if (saveError) return <FailedSaveNotice />;
+  return foldError ? <FailedFoldNotice /> : null;
 }
 
 const styles = StyleSheet.create({ notice: { marginHorizontal: SPACING.sm, marginTop: SPACING.xs } });

@@ -1,6 +1,8 @@
+import { isEmptyObject } from '../../utils/collections';
 import { readEnvelope } from './readEnvelope';
 import { FORMAT_UNSUPPORTED } from './StorageError';
 import { COLLECTION_NAMES, FORMAT_VERSION, isRecordList, JOURNAL_DIRECTORY } from './storageFormat';
+import { writeOrDeleteFile } from './writeOrDeleteFile';
 
 const ENTRY_FILE_NAME = /^\d{10}\.json$/;
 
@@ -54,7 +56,8 @@ export class Journal {
   async appendEntry(changes) {
     const number = this.lastNumber + 1;
     const temporaryPath = `${JOURNAL_DIRECTORY}/next.tmp`;
-    await this.files.writeText(temporaryPath, JSON.stringify({ formatVersion: FORMAT_VERSION, changes }));
+    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, changes });
+    await writeOrDeleteFile(this.files, temporaryPath, text);
     await this.files.moveFile(temporaryPath, getEntryPath(number));
     this.lastNumber = number;
     this.entries.push({ number, changes });
@@ -64,8 +67,16 @@ export class Journal {
     return this.entries.filter((entry) => entry.changes[collectionName]);
   }
 
+  hasResetEntry(collectionName) {
+    return this.entries.some((entry) => entry.changes[collectionName]?.clear);
+  }
+
   /** Deletes the entries that satisfy `isObsolete`. The newest stays, because it determines the next number. */
   async pruneEntries(isObsolete) {
+    const newestEntry = this.entries.at(-1);
+    // An empty entry takes over that role, or every start would parse the last save, which can be a whole import.
+    if (newestEntry && !isEmptyObject(newestEntry.changes) && isObsolete(newestEntry)) await this.appendEntry({});
+
     for (const entry of this.entries.slice(0, -1).filter(isObsolete)) {
       await this.files.deleteFile(getEntryPath(entry.number));
       this.entries.splice(this.entries.indexOf(entry), 1);

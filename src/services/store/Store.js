@@ -2,7 +2,7 @@ import { loadCollectionState, quarantineBothFiles, quarantineCurrentFile, writeS
 import { createTaskQueue } from './createTaskQueue';
 import { createTransaction } from './createTransaction';
 import { Journal } from './Journal';
-import { StorageError } from './StorageError';
+import { COLLECTION_UNREADABLE, StorageError } from './StorageError';
 import { COLLECTION_NAMES, QUARANTINE_DIRECTORY } from './storageFormat';
 
 /** The gateway to stored records. docs/architecture.md describes the journal, folding and recovery. */
@@ -12,9 +12,10 @@ export class Store {
     this.journal = null;
     this.statesByName = new Map();
     this.pendingSaves = [];
+    this.lastSaveWritten = Promise.resolve();
     this.journalWaiters = [];
-    this.foldLockCount = 0;
-    this.status = { saveError: null, blockedEntryCount: 0 };
+    this.foldLocks = new Set();
+    this.status = { saveError: null, foldError: null, blockedEntryCount: 0 };
     this.changeListeners = new Set();
     this.statusListeners = new Set();
     this.enqueueFileTask = createTaskQueue();
@@ -41,8 +42,8 @@ export class Store {
     const { result, written } = await this.enqueueTransaction(async () => {
       await this.waitForWritableJournal();
       const collections = await this.readCollections(names);
-      const { transaction, changes } = createTransaction(collections, this.device.getTime());
-      return { result: stageChanges(transaction), written: this.commitChanges(collections, changes) };
+      const { transaction, getChanges } = createTransaction(collections, this.device.getTime());
+      return { result: stageChanges(transaction), written: this.commitChanges(collections, getChanges()) };
     });
     await written;
     return result;
@@ -69,23 +70,32 @@ export class Store {
 
   /** Prevents folding until the returned function is called. */
   acquireFoldLock() {
-    this.foldLockCount += 1;
+    const lock = Symbol('foldLock');
+    this.foldLocks.add(lock);
     return () => {
-      this.foldLockCount -= 1;
+      this.foldLocks.delete(lock);
     };
   }
 
   /** Rewrites each outdated collection file once and prunes the journal. Resolves to true if another pass is due. */
   async foldJournal() {
-    const journal = await this.enqueueFileTask(() => this.openJournal());
-    if (journal.entries.length <= 1) return false;
-
+    await this.enqueueFileTask(() => this.openJournal());
     let isAnotherPassDue = false;
-    for (const name of COLLECTION_NAMES) {
-      if (await this.enqueueFileTask(() => this.foldCollection(name))) isAnotherPassDue = true;
+    try {
+      for (const name of COLLECTION_NAMES) {
+        if (await this.enqueueFileTask(() => this.foldCollection(name))) isAnotherPassDue = true;
+      }
+      await this.enqueueFileTask(() => this.pruneJournal());
+    } catch (error) {
+      this.updateStatus('foldError', error);
+      throw error;
     }
-    await this.enqueueFileTask(() => this.pruneJournal());
+    if (!isAnotherPassDue) this.clearFoldError();
     return isAnotherPassDue;
+  }
+
+  clearFoldError() {
+    this.updateStatus('foldError', null);
   }
 
   /** Recovers an unreadable collection from its .bak file and the journal. */
@@ -99,7 +109,7 @@ export class Store {
   resetCollection(name) {
     return this.recoverCollection(name, async () => {
       await this.journal.appendEntry({ [name]: { clear: true } });
-      await quarantineBothFiles(this.device.files, name, this.createQuarantinePath());
+      await this.loadState(name);
     });
   }
 
@@ -127,10 +137,20 @@ export class Store {
 
   async loadState(name) {
     if (!COLLECTION_NAMES.includes(name)) throw new RangeError(`Unknown collection name=${name}`);
-    if (!this.statesByName.has(name)) {
-      this.statesByName.set(name, await loadCollectionState(this.device.files, await this.openJournal(), name));
-    }
+    if (!this.statesByName.has(name)) this.statesByName.set(name, await this.readState(name));
     return this.statesByName.get(name);
+  }
+
+  async readState(name) {
+    const journal = await this.openJournal();
+    try {
+      return await loadCollectionState(this.device.files, journal, name);
+    } catch (error) {
+      // A reset is committed by its journal entry. The files are moved here, so an interrupted reset also completes.
+      if (error.code !== COLLECTION_UNREADABLE || !journal.hasResetEntry(name)) throw error;
+      await quarantineBothFiles(this.device.files, name, this.createQuarantinePath());
+      return loadCollectionState(this.device.files, journal, name);
+    }
   }
 
   async waitForWritableJournal() {
@@ -138,14 +158,15 @@ export class Store {
     while (this.status.blockedEntryCount > 0) await new Promise((resolve) => this.journalWaiters.push(resolve));
   }
 
-  async commitChanges(collections, changes) {
+  commitChanges(collections, changes) {
     const changedNames = Object.keys(changes);
-    if (changedNames.length === 0) return;
+    // A repeated save changes nothing, but must not be acknowledged before the save that it repeats.
+    if (changedNames.length === 0) return this.lastSaveWritten;
     for (const name of changedNames) collections[name].applyChange(changes[name]);
-    const written = new Promise((resolve) => this.pendingSaves.push({ changes, resolve }));
+    this.lastSaveWritten = new Promise((resolve) => this.pendingSaves.push({ changes, resolve }));
     this.retrySaves();
     this.emitChange(changedNames);
-    await written;
+    return this.lastSaveWritten;
   }
 
   async flushSaves() {
@@ -162,12 +183,14 @@ export class Store {
 
   // A snapshot must not contain a pending save: its other collections might never reach the disk.
   canFold() {
-    return this.foldLockCount === 0 && this.pendingSaves.length === 0 && this.status.blockedEntryCount === 0;
+    return this.foldLocks.size === 0 && this.pendingSaves.length === 0 && this.status.blockedEntryCount === 0;
   }
 
   async foldCollection(name) {
-    const lastEntry = this.journal.listEntriesFor(name).at(-1);
-    if (!lastEntry || this.isCoveredByBothFiles(name, lastEntry.number)) return false;
+    const lastEntryNumber = this.journal.listEntriesFor(name).at(-1)?.number ?? 0;
+    // A collection that was loaded from .bak needs a new .json file even if no entry touches it.
+    const requiredNumber = Math.max(lastEntryNumber, this.statesByName.get(name)?.previousNumber ?? 0);
+    if (requiredNumber === 0 || this.isCoveredByBothFiles(name, requiredNumber)) return false;
     if (!this.canFold()) return true;
     try {
       const state = await this.loadState(name);
@@ -176,7 +199,7 @@ export class Store {
       if (error instanceof StorageError) return false;
       throw error;
     }
-    return !this.isCoveredByBothFiles(name, lastEntry.number);
+    return !this.isCoveredByBothFiles(name, requiredNumber);
   }
 
   isCoveredByBothFiles(name, number) {
@@ -198,7 +221,7 @@ export class Store {
         await this.loadState(name);
       } catch (error) {
         // Readable data and data in a newer format are never quarantined.
-        if (error.collectionName !== name) throw error;
+        if (error.code !== COLLECTION_UNREADABLE) throw error;
         await repairFiles();
       }
     });

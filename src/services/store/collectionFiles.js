@@ -2,6 +2,7 @@ import { Collection } from './Collection';
 import { readEnvelope } from './readEnvelope';
 import { COLLECTION_UNREADABLE, FORMAT_UNSUPPORTED, StorageError } from './StorageError';
 import { COLLECTIONS_DIRECTORY, FORMAT_VERSION, isRecordList } from './storageFormat';
+import { writeOrDeleteFile } from './writeOrDeleteFile';
 
 const EMPTY_SNAPSHOT = { journalNumber: 0, records: [] };
 
@@ -52,7 +53,7 @@ export async function writeSnapshot(files, state, journalNumber) {
   const records = state.collection.listAll();
   const text = JSON.stringify({ formatVersion: FORMAT_VERSION, collection: state.name, journalNumber, records });
 
-  await files.writeText(temporaryPath, text);
+  await writeOrDeleteFile(files, temporaryPath, text);
   if (await files.hasFile(currentPath)) {
     if (await files.hasFile(previousPath)) await files.deleteFile(previousPath);
     state.previousNumber = 0;
@@ -70,13 +71,18 @@ async function quarantineFile(files, path, directory) {
 
 /** Moves the .json file to `directory`, so that the next load reads .bak. Throws first if .bak is unreadable. */
 export async function quarantineCurrentFile(files, name, directory) {
-  const { currentPath, previousPath } = getPaths(name);
-  await readSnapshot(files, name, previousPath);
+  const { currentPath, previousPath, temporaryPath } = getPaths(name);
+  const previous = await readSnapshot(files, name, previousPath);
+  // A fold that stopped after it deleted .bak has left a complete .tmp file, which is then the only other copy.
+  if (!previous && (await readSnapshot(files, name, temporaryPath).catch(() => null))) {
+    await files.moveFile(temporaryPath, previousPath);
+  }
   await quarantineFile(files, currentPath, directory);
 }
 
 export async function quarantineBothFiles(files, name, directory) {
   const { currentPath, previousPath } = getPaths(name);
-  await quarantineFile(files, currentPath, directory);
+  // .bak first: left alone by an interruption, it would be loaded and later deleted by a fold.
   await quarantineFile(files, previousPath, directory);
+  await quarantineFile(files, currentPath, directory);
 }

@@ -6,7 +6,7 @@ export function scheduleIdleFolds(store) {
   let isCancelled = false;
 
   async function runFold() {
-    // A failed fold loses nothing, because the journal still holds every save. The next change schedules another.
+    // A failed fold loses nothing, and the store's status reports it. The next change schedules another.
     const isAnotherPassDue = await store.foldJournal().catch(() => false);
     if (isAnotherPassDue && !isCancelled) restartTimer();
   }
