@@ -30,12 +30,25 @@ export const createUnknownPlayer = (id) => ({
   deleted: true,
 });
 
+export const createPlayer = (id, createdAt) => ({ ...PLAYER_DEFAULTS, id, createdAt, deleted: false });
+
+/** `jerseyText` keeps 0, 00 and 02 distinct; the `jersey` number derived from it orders a roster. */
+export const mergePlayerInput = (player, input) => ({
+  ...player,
+  ...input,
+  jersey: input.jerseyText === '' ? null : Number(input.jerseyText),
+});
+
 export const getDefaultRole = (player) => (player.position === 'goalkeeper' ? 'goalkeeper' : 'field');
 
 export const formatJersey = (player) => (player.jerseyText ? `#${player.jerseyText}` : '');
 
 /** "Maya Grant", or "#22" for a player with no name. */
 export const formatFullName = (player) => `${player.firstName} ${player.lastName}`.trim() || formatJersey(player);
+
+/** "#22 Maya Grant", without whichever part is missing. */
+export const formatJerseyAndName = (player) =>
+  [formatJersey(player), player.firstName, player.lastName].filter(Boolean).join(' ');
 
 export const getShortName = (player) => player.lastName || player.firstName;
 

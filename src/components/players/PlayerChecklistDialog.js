@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { formatFullName, formatJersey, getPlayerSearchText, POSITION_LABELS } from '../../models/player';
+import { formatJerseyAndName, getPlayerSearchText, POSITION_LABELS } from '../../models/player';
 import { toggleItem } from '../../utils/collections';
 import { filterBySearch, formatCount } from '../../utils/text';
 import { DialogCard } from '../dialogs/DialogCard';
@@ -11,14 +11,12 @@ import { CheckboxRow } from '../ui/ToggleRows';
 import { Typography } from '../ui/Typography';
 
 export function PlayerCheckboxRow({ player, ...rowProps }) {
-  const name = formatFullName(player);
-  const label = name === formatJersey(player) ? name : `${formatJersey(player)} ${name}`.trim();
   const position = (
     <Typography variant="small" color="muted">
       {POSITION_LABELS[player.position]}
     </Typography>
   );
-  return <CheckboxRow label={label} trailing={position} {...rowProps} />;
+  return <CheckboxRow label={formatJerseyAndName(player)} trailing={position} {...rowProps} />;
 }
 
 /** Lets the user choose several of `players`. Closes with the chosen ids, in the order of `players`. */
@@ -26,10 +24,11 @@ export function PlayerChecklistDialog({ title, players, onClose }) {
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
   const matches = filterBySearch(players, query, getPlayerSearchText);
-  const matchIds = matches.map((player) => player.id);
+  const matchIds = new Set(matches.map((player) => player.id));
+  const selectedIdSet = new Set(selectedIds);
 
   function setAllSelected(isSelected) {
-    const otherIds = selectedIds.filter((id) => !matchIds.includes(id));
+    const otherIds = selectedIds.filter((id) => !matchIds.has(id));
     setSelectedIds(isSelected ? [...otherIds, ...matchIds] : otherIds);
   }
 
@@ -37,7 +36,7 @@ export function PlayerChecklistDialog({ title, players, onClose }) {
     <Button
       label={`Add ${formatCount(selectedIds.length, 'player')}`}
       disabled={selectedIds.length === 0}
-      onPress={() => onClose(players.map((player) => player.id).filter((id) => selectedIds.includes(id)))}
+      onPress={() => onClose(players.map((player) => player.id).filter((id) => selectedIdSet.has(id)))}
     />
   );
   return (
@@ -46,7 +45,7 @@ export function PlayerChecklistDialog({ title, players, onClose }) {
       {matches.length > 0 && (
         <CheckboxRow
           label="Select all"
-          value={matchIds.every((id) => selectedIds.includes(id))}
+          value={matches.every((player) => selectedIdSet.has(player.id))}
           onChange={setAllSelected}
         />
       )}
@@ -58,7 +57,7 @@ export function PlayerChecklistDialog({ title, players, onClose }) {
         renderItem={({ item: player }) => (
           <PlayerCheckboxRow
             player={player}
-            value={selectedIds.includes(player.id)}
+            value={selectedIdSet.has(player.id)}
             onChange={() => setSelectedIds((ids) => toggleItem(ids, player.id))}
           />
         )}

@@ -1,4 +1,4 @@
-import { getTeamWithRoster, listTeams } from '../../services/teamService';
+import { getTeamProfile, getTeamWithRoster, listTeams, listTeamSummaries } from '../../services/teamService';
 import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
 
 export const useTeams = () => useStoreQuery('teams', listTeams);
@@ -6,3 +6,7 @@ export const useTeams = () => useStoreQuery('teams', listTeams);
 export const useTeamWithRoster = (teamId) => useStoreQuery('teamWithRoster', getTeamWithRoster, teamId);
 
 export const useTeamSnapshot = (teamId) => useSnapshotQuery('teamWithRoster', getTeamWithRoster, teamId);
+
+export const useTeamSummaries = () => useStoreQuery('teamSummaries', listTeamSummaries);
+
+export const useTeamProfile = (teamId) => useStoreQuery('teamProfile', getTeamProfile, teamId);

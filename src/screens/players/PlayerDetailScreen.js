@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PlayerActions } from '../../components/players/PlayerActions';
 import { PlayerAvatar } from '../../components/players/PlayerAvatar';
-import { IconButton } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Panel } from '../../components/ui/Panel';
 import { Typography } from '../../components/ui/Typography';
@@ -12,14 +11,11 @@ import { formatFullName, formatJerseyAndPosition, HAND_LABELS } from '../../mode
 
 /** The detail pane on a tablet, and the body of PlayerDetailScreen on a phone. */
 export function PlayerDetail({ playerId, onBack }) {
-  const navigation = useNavigation();
   const playerQuery = usePlayer(playerId);
-  const editButton = (
-    <IconButton icon="edit" label="Edit" onPress={() => navigation.navigate('PlayerForm', { playerId })} />
-  );
+  const actions = playerQuery.data && <PlayerActions player={playerQuery.data} onDeleted={onBack} />;
 
   return (
-    <ScreenFrame title="Player" onBack={onBack} actions={editButton}>
+    <ScreenFrame title="Player" onBack={onBack} actions={actions}>
       <QueryBoundary query={playerQuery} missingTitle="This player no longer exists">
         {(player) => (
           <ScrollBody>

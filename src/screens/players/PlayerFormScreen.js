@@ -1,9 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PlayerFields } from '../../components/players/PlayerFields';
+import { ImageField } from '../../components/profiles/ImageField';
+import { TeamSelectField } from '../../components/teams/TeamSelectField';
 import { Button } from '../../components/ui/Button';
-import { ChoiceChips } from '../../components/ui/ChoiceChips';
 import { Columns } from '../../components/ui/Columns';
+import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { TextField } from '../../components/ui/TextField';
 import { useServiceContext } from '../../context/ServiceContext';
@@ -11,46 +16,30 @@ import { usePlayerSnapshot } from '../../hooks/queries/usePlayers';
 import { useForm } from '../../hooks/useForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRecordId } from '../../hooks/useRecordId';
-import { HAND_LABELS, PLAYER_DEFAULTS, POSITION_LABELS } from '../../models/player';
+import { formatJerseyAndName, PLAYER_DEFAULTS } from '../../models/player';
 import { playerInputSchema } from '../../models/schemas/playerSchema';
 import { savePlayer } from '../../services/playerService';
-import { toOptions } from '../../utils/collections';
 
-function PlayerForm({ player }) {
+function PlayerForm({ player, teamId, previousPlayer, onAddAnother }) {
+  const navigation = useNavigation();
   const context = useServiceContext();
   const id = useRecordId(player?.id);
-  const form = useForm(playerInputSchema, player ?? PLAYER_DEFAULTS);
+  const form = useForm(playerInputSchema, { ...(player ?? PLAYER_DEFAULTS), teamId });
   const [submitForm, isSaving] = useFormSubmit({
     form,
-    saveChanges: () => savePlayer(context, { id, ...form.changes }),
+    saveChanges: () => savePlayer(context, { ...form.changes, id, teamId: form.values.teamId }),
+    onSaved: (savedPlayer, { addsAnother = false } = {}) =>
+      addsAnother ? onAddAnother({ previousPlayer: savedPlayer, teamId: form.values.teamId }) : navigation.goBack(),
   });
 
   return (
     <>
       <ScrollBody>
+        {previousPlayer && <Notice tone="success" message={`${formatJerseyAndName(previousPlayer)} was added.`} />}
         <Panel>
-          <Columns>
-            <TextField
-              label="First name"
-              autoCapitalize="words"
-              autoCorrect={false}
-              {...form.getFieldProps('firstName')}
-            />
-            <TextField
-              label="Last name"
-              autoCapitalize="words"
-              autoCorrect={false}
-              {...form.getFieldProps('lastName')}
-            />
-          </Columns>
-          <TextField label="Jersey number" inputMode="numeric" {...form.getFieldProps('jerseyText')} />
-          <ChoiceChips
-            label="Position"
-            isOptional
-            options={toOptions(POSITION_LABELS)}
-            {...form.getFieldProps('position')}
-          />
-          <ChoiceChips label="Hand" isOptional options={toOptions(HAND_LABELS)} {...form.getFieldProps('hand')} />
+          <PlayerFields form={form} autoFocus={!player} />
+          {!player && <TeamSelectField {...form.getFieldProps('teamId')} />}
+          <ImageField noun="photo" {...form.getFieldProps('photoUri')} />
           <TextField
             label="Private notes"
             hint="Never included in reports or summaries."
@@ -60,18 +49,30 @@ function PlayerForm({ player }) {
         </Panel>
       </ScrollBody>
       <ScreenFooter>
-        <Button label="Save" isBusy={isSaving} onPress={submitForm} />
+        <Columns>
+          {!player && (
+            <Button variant="secondary" label="Save & add another" onPress={() => submitForm({ addsAnother: true })} />
+          )}
+          {previousPlayer && !form.isDirty ? (
+            <Button label="Done" onPress={navigation.goBack} />
+          ) : (
+            <Button label="Save" isBusy={isSaving} onPress={submitForm} />
+          )}
+        </Columns>
       </ScreenFooter>
     </>
   );
 }
 
 export function PlayerFormScreen({ navigation, route }) {
-  const playerId = route.params?.playerId;
+  const { playerId, teamId = null } = route.params ?? {};
   const playerQuery = usePlayerSnapshot(playerId);
+  const [entry, setEntry] = useState({ previousPlayer: null, teamId });
   return (
     <ScreenFrame title={playerId ? 'Edit Player' : 'New Player'} onBack={navigation.goBack}>
-      <QueryBoundary query={playerQuery}>{(player) => <PlayerForm player={player} />}</QueryBoundary>
+      <QueryBoundary query={playerQuery}>
+        {(player) => <PlayerForm key={entry.previousPlayer?.id} player={player} {...entry} onAddAnother={setEntry} />}
+      </QueryBoundary>
     </ScreenFrame>
   );
 }

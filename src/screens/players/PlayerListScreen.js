@@ -4,7 +4,7 @@ import { RecordList } from '../../components/layout/RecordList';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitLayout } from '../../components/layout/SplitLayout';
 import { PlayerListCard } from '../../components/players/PlayerListCard';
-import { Button } from '../../components/ui/Button';
+import { PlayerListHero } from '../../components/players/PlayerListHero';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { usePlayers } from '../../hooks/queries/usePlayers';
@@ -16,7 +16,7 @@ import { PlayerDetail } from './PlayerDetailScreen';
 const NO_PLAYERS = {
   icon: 'player',
   title: 'No players yet',
-  message: 'Add the athlete you follow, or your whole roster.',
+  message: 'Add the athlete you follow, or import your whole roster.',
 };
 const NO_MATCHES = { icon: 'search', title: 'No players match', message: 'Try a name, a number or a position.' };
 const PLACEHOLDER = { icon: 'player', title: 'A player’s profile appears here' };
@@ -24,12 +24,26 @@ const PLACEHOLDER = { icon: 'player', title: 'A player’s profile appears here'
 export function PlayerListScreen({ navigation }) {
   const playersQuery = usePlayers();
   const [searchText, setSearchText] = useState('');
+  const matches = filterBySearch(playersQuery.data ?? [], searchText, getPlayerSearchText);
   const { selectedId, openItem } = useListSelection({
-    items: playersQuery.data,
+    items: matches,
     routeName: 'PlayerDetail',
     paramName: 'playerId',
   });
 
+  const renderHeader = (players) => (
+    <>
+      <PlayerListHero players={players} />
+      {players.length > 0 && (
+        <SearchField
+          label="Search players"
+          placeholder="Name, number or position"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+    </>
+  );
   return (
     <SplitLayout
       detail={selectedId && <PlayerDetail key={selectedId} playerId={selectedId} />}
@@ -39,20 +53,8 @@ export function PlayerListScreen({ navigation }) {
         <QueryBoundary query={playersQuery}>
           {(players) => (
             <RecordList
-              items={filterBySearch(players, searchText, getPlayerSearchText)}
-              header={
-                <>
-                  <Button label="New Player" icon="add" onPress={() => navigation.navigate('PlayerForm')} />
-                  {players.length > 0 && (
-                    <SearchField
-                      label="Search players"
-                      placeholder="Name, number or position"
-                      value={searchText}
-                      onChange={setSearchText}
-                    />
-                  )}
-                </>
-              }
+              items={matches}
+              header={renderHeader(players)}
               emptyState={<EmptyState {...(players.length === 0 ? NO_PLAYERS : NO_MATCHES)} />}
               renderItem={(player) => (
                 <PlayerListCard
