@@ -1,0 +1,14 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { getLeaders, getStats, getStatsOverview } from '../../services/statsService';
+import { useStoreQuery } from './useStoreQuery';
+
+// A result can reference every stat line, so it is not deep-compared, and each filter's copy is not kept forever.
+const OPTIONS = { structuralSharing: false, gcTime: 30 * 60 * 1000 };
+
+export const useStats = (filter) => useStoreQuery('stats', getStats, filter, OPTIONS);
+
+export const useStatsOverview = (requestedFilter) =>
+  useStoreQuery('statsOverview', getStatsOverview, requestedFilter, { ...OPTIONS, placeholderData: keepPreviousData });
+
+export const useLeaders = (filter, rankedField) =>
+  useStoreQuery('leaders', getLeaders, { filter, rankedField }, OPTIONS);

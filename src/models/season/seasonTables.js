@@ -1,0 +1,112 @@
+import { GOALKEEPER_COLUMNS, hasFieldCounters, listFieldColumns, PENALTY_COLUMNS } from '../boxScore';
+import { NO_VALUE } from '../figures';
+import { formatWinLossRecord, getOpponentLabel, hasScore } from '../game';
+import { comparePlayersByJersey, formatPlayerLabel } from '../player';
+import { hasAnyCounter, hasGoalkeeperCounters, TEAM_LINE_KEY } from '../statLine';
+import { createDateFormatter, formatShortResult } from './seasonLabels';
+import {
+  computeGroupTotals,
+  computePlayerTotals,
+  computeSeasonTotals,
+  GAMES_PLAYED_FIGURE,
+  SEASON_SHUTOUTS_FIGURE,
+} from './seasonTotals';
+
+// Every builder returns `{ field, goalkeepers }`. Each is `{ columns, rows }` as DataTable takes them, or null when it
+// has no row. A row also keeps its `totals`, so that `column.getValue(row.totals)` is the number behind a cell.
+
+const SEASON_GOALKEEPER_COLUMNS = GOALKEEPER_COLUMNS.map((column) =>
+  column.key === 'shutouts' ? SEASON_SHUTOUTS_FIGURE : column,
+);
+
+const GAMES_PLAYED_COLUMN = { ...GAMES_PLAYED_FIGURE, formatValue: (totals) => String(totals.gamesPlayed ?? NO_VALUE) };
+
+const RESULT_COLUMN = {
+  key: 'result',
+  label: 'Result',
+  abbreviation: 'Result',
+  getValue: ({ game }) => (game && hasScore(game) ? game.ourScore - game.theirScore : null),
+  formatValue: ({ game, record }) => (game ? formatShortResult(game) : formatWinLossRecord(record)),
+};
+
+export const hasFieldStats = (totals) =>
+  totals.roles.includes('field') || hasFieldCounters(totals) || totals.penalties > 0;
+
+export const hasGoalkeeperStats = (totals) => totals.roles.includes('goalkeeper') || hasGoalkeeperCounters(totals);
+
+function buildTable(columns, rows, totalRow) {
+  if (rows.length === 0) return null;
+  const addCells = (row) => ({ ...row, cells: columns.map((column) => column.formatValue(row.totals)) });
+  return { columns, rows: (rows.length > 1 ? [...rows, totalRow] : rows).map(addCells) };
+}
+
+function buildTables({ firstColumn, rows, totals, totalLabel = 'Total' }) {
+  const totalRow = { key: 'total', label: totalLabel, isTotal: true, totals };
+  const fieldColumns = [firstColumn, ...listFieldColumns(totals), ...(totals.penalties > 0 ? PENALTY_COLUMNS : [])];
+  const fieldRows = rows.filter((row) => hasFieldStats(row.totals));
+  const goalkeeperRows = rows.filter((row) => hasGoalkeeperStats(row.totals));
+  return {
+    field: buildTable(fieldColumns, fieldRows, totalRow),
+    goalkeepers: buildTable([firstColumn, ...SEASON_GOALKEEPER_COLUMNS], goalkeeperRows, totalRow),
+  };
+}
+
+/** One row per `player` in jersey order, then the Team line if it holds anything, then the total. */
+export function buildStatSheet(stats) {
+  const groups = computePlayerTotals(stats);
+  const playerRows = groups
+    .filter(({ key }) => key !== null)
+    .map(({ key, totals }) => ({
+      key,
+      player: stats.playersById[key],
+      label: formatPlayerLabel(stats.playersById[key]),
+      totals,
+    }))
+    .sort((left, right) => comparePlayersByJersey(left.player, right.player));
+  const teamRows = groups
+    .filter(({ key, totals }) => key === null && (hasAnyCounter(totals) || totals.penalties > 0))
+    .map(({ totals }) => ({
+      key: TEAM_LINE_KEY,
+      player: null,
+      label: formatPlayerLabel(null),
+      isTeamLine: true,
+      totals: { ...totals, gamesPlayed: null },
+    }));
+  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows: [...playerRows, ...teamRows], totals: stats.totals });
+}
+
+/** One row per `game`, newest first, then the total. */
+export function buildGameLog({ entries, keptGameIds, totals }) {
+  const formatDate = createDateFormatter(entries);
+  const rows = entries.map((entry) => ({
+    key: entry.game.id,
+    game: entry.game,
+    label: `${formatDate(entry.game.date)} ${getOpponentLabel(entry.game)}`,
+    totals: { ...computeSeasonTotals([entry], keptGameIds), game: entry.game },
+  }));
+  return buildTables({ firstColumn: RESULT_COLUMN, rows: rows.reverse(), totals });
+}
+
+/** One row per season, oldest first, then the career. */
+export function buildCareer({ entries, keptGameIds, totals }) {
+  const rows = computeGroupTotals(entries, keptGameIds, (entry) => entry.game.season).map((group) => ({
+    key: `season:${group.key}`,
+    label: group.key,
+    totals: group.totals,
+  }));
+  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows, totals, totalLabel: 'Career' });
+}
+
+/** Sorts `rows` by `column`. Equal rows keep their order, and rows with no value come last in both directions. */
+export function sortRows(rows, column, isAscending) {
+  const direction = isAscending ? 1 : -1;
+  return rows
+    .map((row, index) => ({ row, index, value: column.getValue(row.totals) }))
+    .sort(
+      (left, right) =>
+        Number(left.value === null) - Number(right.value === null) ||
+        direction * (left.value - right.value) ||
+        left.index - right.index,
+    )
+    .map(({ row }) => row);
+}
