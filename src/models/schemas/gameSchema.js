@@ -31,6 +31,7 @@ export const gameInputSchema = z
     format: gameFormatSchema.nullable(),
     notes: z.string(),
     status: z.enum(['draft', 'saved']),
+    excludedFromStats: z.boolean().optional(),
   })
   .refine((game) => game.overtime || !game.tiebreak, { path: ['tiebreak'], message: 'A tiebreak needs overtime.' });
 

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../context/ServiceContext';
+import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
+import { formatPeriod } from '../../models/gameFormat';
+import { formatShortDate, toLocalDate } from '../../models/localDate';
+import { getInitials, joinParts } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { ListCard } from '../ui/ListCard';
+import { Typography } from '../ui/Typography';
+import { getStatusBadge } from './gameBadges';
+
+function getScoreAndBadge(game, session) {
+  if (session) {
+    const stage = session.state === 'ended' ? 'Final' : formatPeriod(session, session.currentPeriod);
+    return { score: formatScore(session), badge: { label: joinParts('Resume', stage), tone: 'warning' } };
+  }
+  const badge = getStatusBadge(game);
+  if (!hasScore(game)) return { score: null, badge };
+  const isOvertimeResult = game.status === 'saved' && game.overtime;
+  return { score: formatScore(game), badge: { ...badge, label: joinParts(badge.label, isOvertimeResult && 'OT') } };
+}
+
+/**
+ * `description` is an extra line, such as the player's name. `session` is the game's open live session, whose score
+ * replaces the saved one. `today` defaults to the device's date.
+ */
+export function GameListCard({ game, description, session, today, ...cardProps }) {
+  const device = useDevice();
+  const opponent = getOpponentLabel(game);
+  const dateAndVenue = joinParts(formatShortDate(game.date, today ?? toLocalDate(device.getTime())), game.venue);
+  const { score, badge } = getScoreAndBadge(game, session);
+
+  return (
+    <ListCard
+      title={opponent}
+      subtitle={[description, dateAndVenue].filter(Boolean).join('\n')}
+      accessibleName={[opponent, description, dateAndVenue, score, badge.label].filter(Boolean).join(', ')}
+      accentColor={badge.tone === 'neutral' ? 'inputEdge' : badge.tone}
+      leading={<Avatar text={getInitials(opponent)} />}
+      trailing={
+        <View style={styles.outcome}>
+          {score !== null && <Typography variant="number">{score}</Typography>}
+          <Badge {...badge} />
+        </View>
+      }
+      {...cardProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ outcome: { alignItems: 'flex-end', gap: 2 } });
