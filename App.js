@@ -1,4 +1,5 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DIALOG_COMPONENTS } from './src/components/dialogs/dialogComponents';
 import { FontLoader } from './src/components/layout/FontLoader';
 import { DialogProvider } from './src/context/DialogContext';
 import { PaletteProvider } from './src/context/PaletteContext';
@@ -11,7 +12,7 @@ export function App({ device }) {
       <ServiceProvider device={device}>
         <PaletteProvider>
           <FontLoader>
-            <DialogProvider>
+            <DialogProvider components={DIALOG_COMPONENTS}>
               <RootNavigator />
             </DialogProvider>
           </FontLoader>

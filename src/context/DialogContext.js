@@ -1,12 +1,9 @@
 import { createContext, use, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
-import { DialogOverlay } from '../components/dialogs/DialogOverlay';
-import { MenuDialog } from '../components/dialogs/MenuDialog';
 
 const DialogContext = createContext(null);
 
-function createDialogApi(setDialogs) {
+function createDialogApi({ ConfirmDialog, MenuDialog }, setDialogs) {
   let nextKey = 0;
 
   /** Renders `<Component {...props} onClose />`. Resolves to onClose's argument, or undefined if dismissed. */
@@ -34,10 +31,14 @@ function createDialogApi(setDialogs) {
   };
 }
 
-// Dialogs are overlays rather than native Modals: iOS drops a share sheet or picker presented while a Modal closes.
-export function DialogProvider({ children }) {
+/**
+ * `components` is the platform's `{ DialogOverlay, ConfirmDialog, MenuDialog }`. Dialogs are overlays rather than
+ * native Modals, because iOS drops a share sheet or picker that is presented while a Modal closes.
+ */
+export function DialogProvider({ components, children }) {
+  const { DialogOverlay } = components;
   const [dialogs, setDialogs] = useState([]);
-  const [api] = useState(() => createDialogApi(setDialogs));
+  const [api] = useState(() => createDialogApi(components, setDialogs));
 
   return (
     <DialogContext value={api}>

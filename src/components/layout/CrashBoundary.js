@@ -25,8 +25,9 @@ export class CrashBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) return this.props.children;
-    return <CrashMessage onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />;
+    const { Fallback = CrashMessage, onBack, children } = this.props;
+    if (!this.state.hasError) return children;
+    return <Fallback onRetry={() => this.setState({ hasError: false })} onBack={onBack} />;
   }
 }
 
