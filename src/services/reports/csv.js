@@ -1,4 +1,6 @@
-const BYTE_ORDER_MARK = '\ufeff';
+/** Starts every CSV file, because Excel does not otherwise read it as UTF-8. */
+export const BYTE_ORDER_MARK = '\ufeff';
+
 // Spreadsheets evaluate text that starts with one of these, in its ASCII or its full-width form.
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 const QUOTED_CHARACTERS = /[",\r\n]/;
@@ -11,9 +13,7 @@ function formatField(value) {
 }
 
 /**
- * Formats `rows` as RFC 4180 CSV with a byte-order mark. A value is a string, a number or null. Only strings are
- * guarded against evaluation as a formula, so pass a negative figure as a number.
+ * Formats one RFC 4180 record. Each of `values` is a string, a number or null. Only strings are guarded against
+ * evaluation as a formula, so pass a negative figure as a number.
  */
-export function formatCsv(rows) {
-  return BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatField).join(',')}\r\n`).join('');
-}
+export const formatCsvRow = (values) => `${values.map(formatField).join(',')}\r\n`;

@@ -3,12 +3,15 @@ import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
 import { computeScoreByPeriod } from '../../models/gameEvent';
 import { formatLongDate } from '../../models/localDate';
 import { comparePlayersByJersey, formatPlayerLabel } from '../../models/player';
+import { hasAnyCounter } from '../../models/statLine';
 import { getTeamLabel } from '../../models/team';
 import { joinParts } from '../../utils/text';
 import { formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
 import { describeTotals, formatReportName, joinParagraphs } from './reportText';
 
 const CREDITED_STAT_KEYS = ['goals', 'assists', 'saves'];
+const TEAM_RATE_LABELS = { shootingPct: 'Shooting', faceoffPct: 'Faceoffs', savePct: 'Saves' };
+const TEAM_COUNT_KEYS = ['drawControls', 'groundBalls'];
 
 function describeResult(detail) {
   const { game, team, events } = detail;
@@ -34,15 +37,26 @@ function describeContributors({ lines, playersById }, key) {
   return credits.length > 0 && `${FIGURES[key].label}: ${credits.join(', ')}`;
 }
 
-function describeStats(detail) {
-  const totalLines = describeTotals(computeTotals(detail.lines));
-  if (totalLines.length === 0) return [];
-  if (detail.athlete) return [[formatReportName(detail.athlete), ...totalLines]];
-  return [CREDITED_STAT_KEYS.map((key) => describeContributors(detail, key)), ['Totals', ...totalLines]];
+function describeTeamTotals(totals) {
+  const rates = Object.entries(TEAM_RATE_LABELS)
+    .filter(([key]) => FIGURES[key].getValue(totals) !== null)
+    .map(
+      ([key, label]) =>
+        `${label} ${FIGURES[key].formatValue(totals)} (${FIGURES[key].getFraction(totals).join(' of ')})`,
+    );
+  const counts = TEAM_COUNT_KEYS.filter((key) => totals[key] > 0).map((key) => `${FIGURES[key].label} ${totals[key]}`);
+  return [...rates, ...counts];
+}
+
+function listStatParagraphs(detail) {
+  const totals = computeTotals(detail.lines);
+  if (!hasAnyCounter(totals)) return [];
+  if (detail.athlete) return [[formatReportName(detail.athlete), ...describeTotals(totals)]];
+  return [CREDITED_STAT_KEYS.map((key) => describeContributors(detail, key)), describeTeamTotals(totals)];
 }
 
 /** Shares a few lines of plain text about the game, for a team chat. */
 export async function shareGameSummary(context, gameId) {
   const detail = await loadReportedGame(context, gameId);
-  await context.device.sharing.shareText(joinParagraphs([describeResult(detail), ...describeStats(detail)]));
+  await context.device.sharing.shareText(joinParagraphs([describeResult(detail), ...listStatParagraphs(detail)]));
 }

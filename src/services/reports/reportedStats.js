@@ -1,0 +1,22 @@
+import { ValidationError } from '../../models/errors';
+import { describeStats } from '../../models/season/seasonLabels';
+import { formatCount } from '../../utils/text';
+import { getStats } from '../statsService';
+
+/** Resolves to the result of getStats, which must hold at least one game. */
+export async function loadReportedStats(context, filter) {
+  const stats = await getStats(context, filter);
+  if (stats.entries.length === 0) throw new ValidationError('There are no stats to share yet. Save a game first.');
+  return stats;
+}
+
+/** "Stat sheet Spring 2027 Riverside Hawks". The name comes last, so that a long one cannot truncate the rest. */
+export const formatStatsFileTitle = (prefix, stats) =>
+  `${prefix} ${stats.filter.season ?? ''} ${describeStats(stats).title}`;
+
+/** Returns a warning if `stats` may count a match twice, otherwise null. */
+export function getDuplicateWarning({ duplicates }) {
+  const duplicateCount = duplicates.filter((duplicate) => duplicate.needsReview).length;
+  if (duplicateCount === 0) return null;
+  return `${formatCount(duplicateCount, 'game was', 'games were')} logged in both Game and Coach and may be counted twice.`;
+}
