@@ -16,3 +16,9 @@ export function getLastSharedFile({ device }) {
   const { name, mimeType, bytes } = device.sharing.sharedFiles.at(-1);
   return { name, mimeType, text: bytes.toString('utf8') };
 }
+
+/** Returns the body of the most recently shared PDF, with each run of tags and whitespace as one space. */
+export function getLastPdfText(context) {
+  const [, body] = getLastSharedFile(context).text.split('<body>');
+  return body.replace(/(<[^>]*>|\s)+/g, ' ');
+}
