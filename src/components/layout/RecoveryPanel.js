@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -39,11 +39,11 @@ function CollectionRecoveryButtons({ collectionName, onRecovered }) {
 }
 
 /** Explains a failed load and offers the ways to recover. `title` replaces the default, and `children` are extra buttons. */
-export function RecoveryPanel({ error, onRetry, title, children }) {
+export function RecoveryMessage({ error, onRetry, title, children }) {
   const isUnreadable = error.code === COLLECTION_UNREADABLE;
   const advice = isUnreadable ? ' Restoring rebuilds them from the previous copy and every save since.' : '';
   return (
-    <ScrollView role="alert">
+    <View role="alert">
       <EmptyState
         icon="warning"
         title={title ?? 'This could not be loaded'}
@@ -53,6 +53,15 @@ export function RecoveryPanel({ error, onRetry, title, children }) {
         {children}
         {isUnreadable && <CollectionRecoveryButtons collectionName={error.collectionName} onRecovered={onRetry} />}
       </EmptyState>
+    </View>
+  );
+}
+
+/** A RecoveryMessage that scrolls, for use in place of a screen's body. */
+export function RecoveryPanel(props) {
+  return (
+    <ScrollView>
+      <RecoveryMessage {...props} />
     </ScrollView>
   );
 }

@@ -1,0 +1,44 @@
+import { useDialogs } from '../../context/DialogContext';
+import { useServiceContext } from '../../context/ServiceContext';
+import { createBackup } from '../../services/backup/backupService';
+import { describeOmissions } from '../../services/backup/backupStatus';
+import { shareExport } from '../../services/exportFiles';
+import { useAsyncAction } from '../useAsyncAction';
+import { useLastBackupTime } from './useBackupStatus';
+import { useProgress } from './useProgress';
+
+const buildIncompletePrompt = (omissionsText) => ({
+  title: 'This backup is incomplete',
+  message: `It lacks what could not be read: ${omissionsText}. Keep your earlier backups too.`,
+  confirmLabel: 'Share anyway',
+});
+
+const buildFilePrompt = (fileNumber, fileCount) => ({
+  title: `File ${fileNumber} of ${fileCount}`,
+  message: `This backup is too large for one file. Keep all ${fileCount} together, and import each of them.`,
+  confirmLabel: `Share file ${fileNumber}`,
+});
+
+/** Returns `{ shareBackup, progress }`. `shareBackup()` writes a backup and passes each file to the share sheet. */
+export function useCreateBackup() {
+  const context = useServiceContext();
+  const { requestConfirmation } = useDialogs();
+  const lastBackupTime = useLastBackupTime();
+  const [progress, trackProgress] = useProgress();
+
+  const [shareBackup] = useAsyncAction(async () => {
+    const { paths, createdAt, omissions } = await trackProgress((onProgress) => createBackup(context, { onProgress }));
+    const omissionsText = describeOmissions(omissions);
+    if (omissionsText && !(await requestConfirmation(buildIncompletePrompt(omissionsText)))) return;
+
+    for (const [index, path] of paths.entries()) {
+      if (paths.length > 1 && !(await requestConfirmation(buildFilePrompt(index + 1, paths.length)))) return;
+      await shareExport(context, path);
+    }
+    // Records that may yet be recovered are not in this backup, so it does not count as the last one.
+    const lacksRecoverableRecords = omissions.unreadableCollections.length > 0 || omissions.blockedEntryCount > 0;
+    if (!lacksRecoverableRecords) await lastBackupTime.saveValue(createdAt);
+  });
+
+  return { shareBackup, progress };
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Panel } from '../../components/ui/Panel';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Typography } from '../../components/ui/Typography';
+import { useDevice } from '../../context/ServiceContext';
+import { useCreateBackup } from '../../hooks/backup/useCreateBackup';
+import { useProgress } from '../../hooks/backup/useProgress';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { readBackup } from '../../services/backup/backupReader';
+import { ImportReview } from './ImportReview';
+
+function CreateBackupPanel() {
+  const { shareBackup, progress } = useCreateBackup();
+  return (
+    <Panel title="Back up">
+      <Typography color="muted">
+        Puts every record and image in a file. Save it somewhere off this device, such as a drive or a computer.
+      </Typography>
+      <Notice
+        tone="neutral"
+        icon="lock"
+        message="A backup includes your contacts and private notes. Share it only with people you trust."
+      />
+      {progress === null ? (
+        <Button label="Back up now" icon="backup" onPress={shareBackup} />
+      ) : (
+        <ProgressBar label="Writing the backup" fraction={progress} />
+      )}
+    </Panel>
+  );
+}
+
+function ChooseBackupPanel({ onBackupRead }) {
+  const { documents } = useDevice();
+  const [progress, trackProgress] = useProgress();
+  const [chooseBackup] = useAsyncAction(async () => {
+    const document = await documents.pickDocument();
+    if (document) onBackupRead(await trackProgress((onProgress) => readBackup(document, { onProgress })));
+  });
+
+  return (
+    <Panel title="Import">
+      <Typography color="muted">
+        Adds a backup’s records to the ones here, and deletes nothing. You see what will change first.
+      </Typography>
+      {progress === null ? (
+        <Button variant="tinted" label="Choose backup file" icon="import" onPress={chooseBackup} />
+      ) : (
+        <ProgressBar label="Checking the file" fraction={progress} />
+      )}
+    </Panel>
+  );
+}
+
+export function BackupScreen({ navigation }) {
+  // State rather than a route parameter, because a parsed backup can take up a hundred megabytes.
+  const [backup, setBackup] = useState(null);
+  if (backup) return <ImportReview backup={backup} onClose={() => setBackup(null)} />;
+
+  return (
+    <ScreenFrame title="Backup & Import" onBack={navigation.goBack}>
+      <ScrollBody>
+        <BackupStatusCard />
+        <CreateBackupPanel />
+        <ChooseBackupPanel onBackupRead={setBackup} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import { IMAGE_COLLECTION_NAMES } from '../../models/backup/backupFormat';
+import { buildMergePlan, listMergedRecords } from '../../models/backup/mergePlan';
+import { mapCollections } from '../../models/backup/recordMaps';
+import { ValidationError } from '../../models/errors';
+import { getImagePath, IMAGES_DIRECTORY, listImageNames } from '../imageFiles';
+import { COLLECTION_NAMES } from '../store/storageFormat';
+import { createProgressCounter } from './batching';
+
+const TEMPORARY_IMAGE_NAME = 'import.tmp';
+
+const planMerge = (collections, backup) =>
+  buildMergePlan(
+    mapCollections(collections, (collection) => collection.listAll()),
+    backup.collections,
+  );
+
+const collectImageNames = (listRecords) => new Set(IMAGE_COLLECTION_NAMES.flatMap(listRecords).flatMap(listImageNames));
+
+async function findUsedImageNames(store) {
+  const collections = await store.readCollections(IMAGE_COLLECTION_NAMES);
+  return collectImageNames((name) => collections[name].listAll());
+}
+
+async function listImagesToAdd({ store, device }, backup) {
+  const collections = await store.readCollections(IMAGE_COLLECTION_NAMES);
+  const storedNames = new Set(await device.files.listFiles(IMAGES_DIRECTORY));
+  const mergedNames = collectImageNames((name) =>
+    listMergedRecords(name, collections[name].listAll(), backup.collections[name]),
+  );
+  // The records that name a further file's images are in the first file, which may be imported later.
+  const isNeeded = (imageName) => backup.fileNumber > 1 || mergedNames.has(imageName);
+  const imagesByName = new Map(backup.images.map((image) => [image.name, image]));
+  return [...imagesByName.values()].filter(({ name }) => !storedNames.has(name) && isNeeded(name));
+}
+
+// Written under a temporary name first, because a later import would skip a partial file under the real one.
+async function writeImage(files, { name, base64 }) {
+  try {
+    await files.writeBase64(getImagePath(TEMPORARY_IMAGE_NAME), base64);
+    await files.moveFile(getImagePath(TEMPORARY_IMAGE_NAME), getImagePath(name));
+  } catch {
+    throw new ValidationError(
+      'The backup’s images could not be saved, so nothing was imported. Free up some storage, then try again.',
+    );
+  }
+}
+
+async function deleteUnusedImages({ store, device }, candidateNames) {
+  const usedNames = await findUsedImageNames(store);
+  const storedNames = await device.files.listFiles(IMAGES_DIRECTORY);
+  const unusedNames = storedNames.filter((name) => candidateNames.has(name) && !usedNames.has(name));
+  // A leftover file must not fail a completed import.
+  await Promise.allSettled(unusedNames.map((name) => device.files.deleteFile(getImagePath(name))));
+}
+
+function summarizeImport({ counts, gamesToReview }, backup, addedImages) {
+  const addedCount = addedImages.length;
+  const images = { addedCount, updatedCount: 0, skippedCount: backup.images.length - addedCount };
+  const allCounts = { ...counts, images };
+  const sumCounts = (key) => Object.values(allCounts).reduce((sum, count) => sum + count[key], 0);
+  const totals = {
+    addedCount: sumCounts('addedCount'),
+    updatedCount: sumCounts('updatedCount'),
+    skippedCount: sumCounts('skippedCount'),
+  };
+  return { counts: allCounts, totals, gamesToReview };
+}
+
+/**
+ * Resolves to what importing `backup` (a result of readBackup) would do: `counts` by collection name and for `images`,
+ * their `totals`, and `gamesToReview`. Writes nothing.
+ */
+export async function previewImport(context, backup) {
+  const plan = planMerge(await context.store.readCollections(COLLECTION_NAMES), backup);
+  return summarizeImport(plan, backup, await listImagesToAdd(context, backup));
+}
+
+/** Writes the images of `backup`, then merges its records in one save. Resolves to a summary like previewImport's. */
+export async function importBackup(context, backup, { onProgress } = {}) {
+  const { store, device } = context;
+  const previousImageNames = await findUsedImageNames(store);
+  const images = await listImagesToAdd(context, backup);
+  const advanceProgress = createProgressCounter(images.length + 1, onProgress);
+
+  try {
+    for (const image of images) {
+      await writeImage(device.files, image);
+      await advanceProgress(1);
+    }
+    const plan = await store.runTransaction(COLLECTION_NAMES, (transaction) => {
+      const mergePlan = planMerge(transaction, backup);
+      for (const name of COLLECTION_NAMES) {
+        for (const record of mergePlan.changedRecords[name]) transaction[name].importRecord(record);
+      }
+      return mergePlan;
+    });
+    await advanceProgress(1);
+    return summarizeImport(plan, backup, images);
+  } finally {
+    const addedImageNames = images.map((image) => image.name);
+    await deleteUnusedImages(context, new Set([...previousImageNames, ...addedImageNames, TEMPORARY_IMAGE_NAME]));
+  }
+}
