@@ -23,10 +23,13 @@ export const FIELD_TYPES = {
   },
 };
 
-const roundCoordinate = (fraction) => Math.round(Math.min(1, Math.max(0, fraction)) * 10000) / 10000;
+export const roundCoordinate = (fraction) => Math.round(Math.min(1, Math.max(0, fraction)) * 10000) / 10000;
 
 /** Converts a stored point, whose coordinates are fractions of the field's width and length, to field units. */
 export const toFieldPoint = (field, [x, y]) => [x * field.width, y * field.length];
 
 /** Converts a point in field units to a stored point, clamped to the field. */
 export const toStoredPoint = (field, [x, y]) => [roundCoordinate(x / field.width), roundCoordinate(y / field.length)];
+
+/** The distance from the end line to the goal line, in field units, by discipline. */
+export const GOAL_LINE_DISTANCES = { boys: 15, girls: 9 };
