@@ -1,9 +1,24 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
+import { createServiceContext } from '../src/services/createServiceContext';
 import { createPreviewDevice } from './createPreviewDevice';
 
-const device = createPreviewDevice();
-// Browser tests seed, inspect and damage files through this reference.
-window.previewDevice = device;
+const searchParams = new URLSearchParams(window.location.search);
 
-registerRootComponent(() => <App device={device} />);
+function registerApp(device, element) {
+  // Browser tests seed, inspect and damage files through this reference.
+  window.previewDevice = device;
+  registerRootComponent(() => element);
+}
+
+async function startPhone() {
+  const device = createPreviewDevice();
+  if (searchParams.has('demo')) {
+    const { seedSampleSeason } = require('./sample/seedSampleSeason');
+    // The app opens its own store, so every sample save must be on disk first.
+    await seedSampleSeason(createServiceContext(device));
+  }
+  registerApp(device, <App device={device} />);
+}
+
+startPhone();
