@@ -1,4 +1,4 @@
-import { computeTotals, FIGURES, findKeptGameIds } from './figures';
+import { computeTotals, defineCount, FIGURES, findKeptGameIds } from './figures';
 import { sumInfractions } from './gameEvent';
 import { formatDuration } from './gameFormat';
 import { comparePlayersByJersey, formatPlayerLabel } from './player';
@@ -28,19 +28,10 @@ export const GOALKEEPER_COLUMNS = [
   'shutouts',
 ].map((key) => FIGURES[key]);
 
-const PENALTY_COLUMNS = [
-  {
-    key: 'penalties',
-    label: 'Penalties and cards',
-    abbreviation: 'Pen',
-    formatValue: (totals) => String(totals.penalties),
-  },
-  {
-    key: 'penaltyTime',
-    label: 'Penalty time',
-    abbreviation: 'PIM',
-    formatValue: (totals) => formatDuration(totals.penaltySeconds),
-  },
+/** These read the result of sumInfractions, since penalties are events and not counters. */
+export const PENALTY_COLUMNS = [
+  defineCount('penalties', 'Penalties and cards', 'Pen', (totals) => totals.penalties),
+  defineCount('penaltyTime', 'Penalty time', 'PIM', (totals) => totals.penaltySeconds, formatDuration),
 ];
 
 const FIELD_STAT_KEYS = STATS.filter((stat) => stat.role === 'field').map((stat) => stat.key);

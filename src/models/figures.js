@@ -56,7 +56,7 @@ export function formatQuotient(numerator, denominator, decimalCount) {
   return (Math.round((numerator * scale) / denominator) / scale).toFixed(decimalCount);
 }
 
-function defineCount(key, label, abbreviation, getValue, formatCount = String) {
+export function defineCount(key, label, abbreviation, getValue, formatCount = String) {
   const formatValue = (totals) => (getValue(totals) === null ? NO_VALUE : formatCount(getValue(totals)));
   return { key, label, abbreviation, getValue, formatValue };
 }

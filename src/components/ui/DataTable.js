@@ -44,7 +44,7 @@ function HeaderCell({ column, sort, onSort, style }) {
  * `{ key, label, abbreviation }` and `rows` are `{ key, label, cells, isTotal }`. With `onSort(key)` the headers are
  * buttons, and `sort` is `{ key, isAscending }`.
  */
-export function DataTable({ label, rowHeading, columns, rows, sort, onSort }) {
+export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labelWidth = LABEL_WIDTH_DP }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   // The label column and the scrolling columns are separate views, so both need the same explicit heights.
@@ -57,7 +57,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort }) {
 
   return (
     <View style={styles.container}>
-      <View aria-hidden style={{ width: LABEL_WIDTH_DP * fontScale }}>
+      <View aria-hidden style={{ width: labelWidth * fontScale }}>
         <View style={[styles.row, headerSize]}>
           <Typography variant="captionBold" color="muted">
             {rowHeading}
