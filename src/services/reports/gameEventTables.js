@@ -2,17 +2,26 @@ import { formatScore, getGameFormat, getOpponentLabel } from '../../models/game'
 import { computeScoreByPeriod } from '../../models/gameEvent';
 import { formatDuration, formatGameTime } from '../../models/gameFormat';
 import { getTeamLabel } from '../../models/team';
-import { formatReportName } from './reportText';
+import { formatReportName } from './reportedPlayers';
+
+const MAX_TEAM_LABEL_LENGTH = 22;
+
+/** The title has the full names, so the label that repeats on every row is kept to one line. */
+function formatSideLabel({ game, team }, side) {
+  const characters = [...(side === 'us' ? getTeamLabel(team) : getOpponentLabel(game))];
+  const suffix = characters.length > MAX_TEAM_LABEL_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_TEAM_LABEL_LENGTH).join('').trimEnd() + suffix;
+}
 
 /** `textsByHeading` maps each further column's heading to one text per event. An empty column is omitted. */
-function buildEventTable({ game, team }, events, textsByHeading) {
+function buildEventTable(detail, events, textsByHeading) {
   if (events.length === 0) return null;
-  const teamLabels = events.map((event) => (event.side === 'us' ? getTeamLabel(team) : getOpponentLabel(game)));
+  const teamLabels = events.map((event) => formatSideLabel(detail, event.side));
   const columns = Object.entries({ Team: teamLabels, ...textsByHeading }).filter(([, texts]) => texts.some(Boolean));
   return {
     columns: columns.map(([heading]) => ({ abbreviation: heading, isText: true })),
     rows: events.map((event, index) => ({
-      label: formatGameTime(getGameFormat(game), event),
+      label: formatGameTime(getGameFormat(detail.game), event),
       cells: columns.map(([, texts]) => texts[index]),
     })),
   };

@@ -11,7 +11,7 @@ import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
 import { listHighlights, renderHighlights } from './pdfHighlights';
 import { relabelRows, renderTable } from './pdfTable';
 import { formatGameFileTitle, formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
-import { formatReportName } from './reportText';
+import { compareRowsByJersey, formatReportName } from './reportedPlayers';
 
 const GAME_REPORT_STYLES = markup`
 .scoreboard { display: flex; align-items: center; gap: 12pt; padding-top: 8pt; }
@@ -50,11 +50,18 @@ function renderBoxScore(detail) {
   ];
 }
 
+function listLineNotes(lines, playersById) {
+  return lines
+    .filter(hasNotes)
+    .map((line) => ({ player: playersById[line.playerId], text: line.notes }))
+    .sort(compareRowsByJersey)
+    .map(({ player, text }) => ({ heading: formatReportName(player), text }));
+}
+
 function renderNotes({ game, lines, playersById }, { includeGameNotes, includeLineNotes }) {
   const notes = [];
   if (includeGameNotes && hasNotes(game)) notes.push({ heading: 'Game', text: game.notes });
-  for (const line of includeLineNotes ? lines.filter(hasNotes) : [])
-    notes.push({ heading: formatReportName(playersById[line.playerId]), text: line.notes });
+  if (includeLineNotes) notes.push(...listLineNotes(lines, playersById));
   return notes.map(
     ({ heading, text }, index) => markup`<div class="unsplit">
       ${index === 0 && markup`<h2>Notes</h2>`}
@@ -87,5 +94,6 @@ export async function shareGameReport(context, gameId, noteChoices = {}) {
     renderTable(buildInfractionTable(detail), { title: 'Infractions', rowHeading: 'Time left' }),
     renderNotes(detail, noteChoices),
   ];
-  await sharePdf(context, { title: formatGameFileTitle(detail), body, styles: GAME_REPORT_STYLES });
+  const footer = joinParts(formatMatchup(detail), formatLongDate(game.date));
+  await sharePdf(context, { title: formatGameFileTitle(detail), body, footer, styles: GAME_REPORT_STYLES });
 }

@@ -7,7 +7,8 @@ import { hasAnyCounter } from '../../models/statLine';
 import { getTeamLabel } from '../../models/team';
 import { joinParts } from '../../utils/text';
 import { formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
-import { describeTotals, formatReportName, joinParagraphs } from './reportText';
+import { formatReportName } from './reportedPlayers';
+import { describeTotals, joinParagraphs } from './summaryText';
 
 const CREDITED_STAT_KEYS = ['goals', 'assists', 'saves'];
 const TEAM_RATE_LABELS = { shootingPct: 'Shooting', faceoffPct: 'Faceoffs', savePct: 'Saves' };

@@ -2,11 +2,12 @@ import { ValidationError } from '../../models/errors';
 import { computeTotals, FIGURES, findKeptGameIds } from '../../models/figures';
 import { isGamePlayed } from '../../models/game';
 import { sumInfractions } from '../../models/gameEvent';
-import { comparePlayersByJersey, formatFullName } from '../../models/player';
+import { formatFullName } from '../../models/player';
 import { hasAnyCounter } from '../../models/statLine';
 import { groupBy } from '../../utils/collections';
 import { shareTextFile } from '../exportFiles';
 import { formatGameFileTitle, loadReportedGame } from './reportedGame';
+import { compareRowsByJersey } from './reportedPlayers';
 
 /** The fields after Jersey. One whose value is null was not kept in the game, and is omitted. */
 const STAT_FIELDS = [
@@ -32,7 +33,7 @@ function listPlayerRows({ game, lines, events, playersById }) {
         ...sumInfractions(events.filter((event) => event.playerId === line.playerId)),
       },
     }))
-    .sort((left, right) => comparePlayersByJersey(left.player, right.player));
+    .sort(compareRowsByJersey);
 }
 
 function validateJerseys(players) {

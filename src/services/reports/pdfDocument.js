@@ -39,19 +39,25 @@ async function renderFontFace(printer, fontFamily) {
   return markup`@font-face { font-family: ${fontFamily}; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
-function renderPageRule({ width, height, margin }) {
+/** Escapes every character, because HTML entities mean nothing inside a style element. */
+const escapeCssString = (text) => [...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('');
+
+function renderPageRule({ width, height, margin }, footer) {
   return markup`@page {
     size: ${width}pt ${height}pt;
     margin: ${margin}pt;
-    @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 7pt ${FONT_FAMILY.regular}; }
+    font: 7pt ${FONT_FAMILY.regular}, sans-serif;
+    @bottom-left { content: "${escapeCssString(footer)}"; }
+    @bottom-right { content: "Page " counter(page) " of " counter(pages); white-space: nowrap; }
   }`;
 }
 
 /**
  * Prints `body` as a PDF named after `title` and opens the share sheet. `body` and the extra CSS in `styles` are
- * results of `markup`. `orientation` is portrait or landscape.
+ * results of `markup`. `orientation` is portrait or landscape. `footer` is printed with the page number, on
+ * platforms that support it.
  */
-export async function sharePdf(context, { title, body, styles, orientation = 'portrait' }) {
+export async function sharePdf(context, { title, body, styles, footer = '', orientation = 'portrait' }) {
   const { printer } = context.device;
   const pageLayout = PAGE_LAYOUTS[orientation];
   const fontFaces = await Promise.all(Object.values(FONT_FAMILY).map((family) => renderFontFace(printer, family)));
@@ -61,7 +67,7 @@ export async function sharePdf(context, { title, body, styles, orientation = 'po
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
-<style>${fontFaces}${printer.supportsPageRule && renderPageRule(pageLayout)}${BASE_STYLES}${styles}</style>
+<style>${fontFaces}${printer.supportsPageRule && renderPageRule(pageLayout, footer)}${BASE_STYLES}${styles}</style>
 </head>
 <body>${body}</body>
 </html>`;

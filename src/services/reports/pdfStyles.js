@@ -7,7 +7,7 @@ export const BASE_STYLES = markup`
 * { box-sizing: border-box; margin: 0; font-weight: normal; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { color: var(--text); font: 9pt/1.3 ${FONT_FAMILY.regular}, sans-serif; font-variant-ligatures: none; }
-h1, h2, h3, p, th, td { overflow-wrap: anywhere; }
+h1, h2, h3, p, th, td { overflow-wrap: anywhere; text-rendering: geometricPrecision; word-spacing: 0.08em; }
 h1, h2, h3, th, strong, .eyebrow, .total { font-family: ${FONT_FAMILY.bold}, sans-serif; }
 h1 { font-size: 20pt; line-height: 1.12; }
 h2 { padding: 13pt 0 3pt; font-size: 11.5pt; break-after: avoid; }
@@ -39,6 +39,7 @@ th.text, td.text { padding-left: 4pt; text-align: left; white-space: normal; fon
 thead th { padding-top: 4pt; border-bottom: 1pt solid var(--text); color: var(--muted); font-size: 0.9em; }
 tbody tr:nth-child(even) { background: var(--tint); }
 tbody tr.total { border-top: 1pt solid var(--text); background: none; }
+.zero { color: #667085; }
 .legend { padding: 4pt 4pt 0; color: var(--muted); font-size: 7pt; }
 .legend span { white-space: nowrap; }
 .footnote { padding: 7pt 4pt 0; font-size: 8pt; }

@@ -1,3 +1,4 @@
+import { NO_VALUE } from '../../models/figures';
 import { markup } from './markup';
 
 /** The width between the margins of a portrait page. */
@@ -6,20 +7,32 @@ const MAX_FONT_SIZE_PT = 8.5;
 /** Barlow's mean character width, with an allowance for iOS, which lays text out about 7% larger. */
 const CHARACTER_WIDTH_EM = 0.52;
 const MAX_TEXT_LENGTH = 28;
-const CELL_PADDING_LENGTH = 1.5;
+const MIN_TEXT_LENGTH = 2;
+const TEXT_PADDING_LENGTH = 3;
+const NUMBER_PADDING_LENGTH = 1.5;
+const WIDE_CHARACTER = /[%MW]/;
+const ZERO_TEXTS = ['0', '0:00', NO_VALUE];
 const DEFAULT_BLOCK_LINE_COUNT = 30;
+
+const measureText = (text) => String(text).length + (WIDE_CHARACTER.test(text) ? 0.5 : 0);
+
+/** Returns the width, in mean characters, of a column that holds `texts`. Longer text wraps. */
+function measureColumn(texts, { isText }) {
+  const longestLength = Math.max(MIN_TEXT_LENGTH, ...texts.map(measureText));
+  return Math.min(longestLength, MAX_TEXT_LENGTH) + (isText ? TEXT_PADDING_LENGTH : NUMBER_PADDING_LENGTH);
+}
 
 /**
  * Sizes each column in proportion to its longest text, and reduces the font until they all fit `widthPt`. The first
  * of `fractions` belongs to the label column.
  */
-function measureColumns({ columns, rows }, rowHeading, widthPt) {
-  const measureColumn = (heading, getText) =>
-    rows.reduce((longest, row) => Math.max(longest, String(getText(row)).length), Math.max(heading.length, 2));
+function fitColumns({ columns, rows }, rowHeading, widthPt) {
   const lengths = [
-    measureColumn(rowHeading, (row) => row.label),
-    ...columns.map((column, index) => measureColumn(column.abbreviation, (row) => row.cells[index])),
-  ].map((length) => Math.min(length, MAX_TEXT_LENGTH) + CELL_PADDING_LENGTH);
+    measureColumn([rowHeading, ...rows.map((row) => row.label)], { isText: true }),
+    ...columns.map((column, index) =>
+      measureColumn([column.abbreviation, ...rows.map((row) => row.cells[index])], column),
+    ),
+  ];
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
   return {
     fractions: lengths.map((length) => length / totalLength),
@@ -53,8 +66,12 @@ function getColumnClass(column) {
   return column.isTotal ? 'total' : '';
 }
 
+// Zeros are muted so that what a player did stands out.
+const renderCell = (column, text) =>
+  markup`<td class="${getColumnClass(column)} ${ZERO_TEXTS.includes(text) && 'zero'}">${text}</td>`;
+
 function renderRow(columns, row) {
-  const cells = columns.map((column, index) => markup`<td class="${getColumnClass(column)}">${row.cells[index]}</td>`);
+  const cells = columns.map((column, index) => renderCell(column, row.cells[index]));
   return markup`<tr class="${row.isTotal && 'total'}"><th scope="row" class="text">${row.label}</th>${cells}</tr>`;
 }
 
@@ -87,7 +104,7 @@ export function renderTable(table, options = {}) {
     blockLineCount = DEFAULT_BLOCK_LINE_COUNT,
   } = options;
   const { columns, rows } = table;
-  const { fractions, fontSizePt } = measureColumns(table, rowHeading, widthPt);
+  const { fractions, fontSizePt } = fitColumns(table, rowHeading, widthPt);
   const columnWidths = fractions.map((fraction) => markup`<col style="width: ${(fraction * 100).toFixed(2)}%">`);
   const headings = columns.map(
     (column) => markup`<th scope="col" class="${getColumnClass(column)}">${column.abbreviation}</th>`,

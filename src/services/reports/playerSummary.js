@@ -2,7 +2,8 @@ import { POSITION_LABELS } from '../../models/player';
 import { computeGroupTotals } from '../../models/season/seasonTotals';
 import { formatCount, joinParts } from '../../utils/text';
 import { getDuplicateWarning, loadReportedStats } from './reportedStats';
-import { describeTotals, formatReportName, joinParagraphs } from './reportText';
+import { formatReportName } from './reportedPlayers';
+import { describeTotals, joinParagraphs } from './summaryText';
 
 const describeGames = (label, totals) => [
   joinParts(label, formatCount(totals.gamesPlayed, 'game')),

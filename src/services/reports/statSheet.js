@@ -10,7 +10,7 @@ import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
 import { listHighlights, renderHighlights } from './pdfHighlights';
 import { relabelRows, renderTable } from './pdfTable';
 import { formatStatsFileTitle, getDuplicateWarning, loadReportedStats } from './reportedStats';
-import { formatReportName } from './reportText';
+import { formatReportName } from './reportedPlayers';
 
 const MAX_PORTRAIT_COLUMN_COUNT = 19;
 const TABLE_SIZES = { portrait: {}, landscape: { widthPt: 720, blockLineCount: 22 } };
@@ -42,18 +42,23 @@ function renderLeaders(stats) {
   return markup`<div class="unsplit"><h2>Leaders</h2><div class="leaders">${leaderboards.map(renderLeaderboard)}</div></div>`;
 }
 
-function listRoleSections({ field, goalkeepers }, rowHeading, titleSuffix = '') {
-  return [
+const getMainRole = ({ player, totals }) => (totals.roles.length === 1 ? totals.roles[0] : getDefaultRole(player));
+
+/** Lists the tables of `buildTables(stats)`. A goalkeeper's own sheet starts with goalkeeping. */
+function listRoleSections(stats, buildTables, { rowHeading, titleSuffix = '' }) {
+  const { field, goalkeepers } = buildTables(stats);
+  const sections = [
     { table: field, rowHeading, title: `Field${titleSuffix}` },
     { table: goalkeepers, rowHeading, title: `Goalkeeping${titleSuffix}` },
   ].filter((section) => section.table);
+  return stats.player && getMainRole(stats) === 'goalkeeper' ? sections.reverse() : sections;
 }
 
 /** The first tables: a player's seasons, or every player's totals. */
 function listTotalSections(stats) {
-  if (stats.player) return listRoleSections(buildCareer(stats), 'Season');
+  if (stats.player) return listRoleSections(stats, buildCareer, { rowHeading: 'Season' });
   const namesById = new Map(Object.values(stats.playersById).map((player) => [player.id, formatReportName(player)]));
-  return listRoleSections(buildStatSheet(stats), 'Player').map((section) => ({
+  return listRoleSections(stats, buildStatSheet, { rowHeading: 'Player' }).map((section) => ({
     ...section,
     table: relabelRows(section.table, namesById),
   }));
@@ -63,12 +68,12 @@ function listTotalSections(stats) {
 function listHistorySections(stats) {
   const hasSeveralSeasons = new Set(stats.entries.map((entry) => entry.game.season)).size > 1;
   return hasSeveralSeasons && !stats.player
-    ? listRoleSections(buildCareer(stats), 'Season', ' by season')
-    : listRoleSections(buildGameLog(stats), 'Game', ' by game');
+    ? listRoleSections(stats, buildCareer, { rowHeading: 'Season', titleSuffix: ' by season' })
+    : listRoleSections(stats, buildGameLog, { rowHeading: 'Game', titleSuffix: ' by game' });
 }
 
 function listSheetHighlights({ player, totals }) {
-  if (player) return listHighlights(totals, totals.roles.length === 1 ? totals.roles[0] : getDefaultRole(player));
+  if (player) return listHighlights(totals, getMainRole({ player, totals }));
   return [
     { label: 'Record', value: formatWinLossRecord(totals.record) },
     { label: 'Goals for', value: totals.record.goalsFor },
@@ -105,10 +110,12 @@ export async function shareStatSheet(context, filter) {
     renderLeaders(stats),
     listHistorySections(stats).map(renderSection),
   ];
+  const { title, subtitle } = describeStats(stats);
   await sharePdf(context, {
     title: formatStatsFileTitle('Stat sheet', stats),
     body,
     styles: STAT_SHEET_STYLES,
+    footer: joinParts(title, subtitle),
     orientation,
   });
 }

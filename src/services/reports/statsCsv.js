@@ -1,11 +1,12 @@
 import { FIGURES } from '../../models/figures';
 import { hasScore, NO_SCORE_LABEL, RESULT_LABELS } from '../../models/game';
-import { comparePlayersByJersey, formatFullName, formatJersey, formatPlayerLabel } from '../../models/player';
+import { formatFullName, formatJersey, formatPlayerLabel } from '../../models/player';
 import { splitEntryByPlayer } from '../../models/season/gameEntries';
 import { computePlayerTotals, computeSeasonTotals } from '../../models/season/seasonTotals';
 import { ROLE_LABELS } from '../../models/stats';
 import { shareTextFile } from '../exportFiles';
 import { BYTE_ORDER_MARK, formatCsvRow } from './csv';
+import { compareRowsByJersey } from './reportedPlayers';
 import { formatStatsFileTitle, loadReportedStats } from './reportedStats';
 
 const GAMES_PER_BATCH = 20;
@@ -66,11 +67,6 @@ const readColumns = (columns, source) => Object.values(columns).map((getValue) =
 const readStatColumns = (player, totals) =>
   readColumns(STAT_COLUMNS, player ? totals : { ...totals, gamesPlayed: null });
 
-function compareByJersey(left, right) {
-  if (left.player && right.player) return comparePlayersByJersey(left.player, right.player);
-  return left.player ? -1 : 1;
-}
-
 /** Lists one row per line of `entry`. A game that has only a score gets one row, so that its result is exported. */
 function listLineRows({ filter, keptGameIds, playersById, teamsById }, entry) {
   const gameFields = readColumns(GAME_COLUMNS, { game: entry.game, team: teamsById[entry.game.teamId] });
@@ -78,7 +74,7 @@ function listLineRows({ filter, keptGameIds, playersById, teamsById }, entry) {
   if (playerEntries.length === 0) return [gameFields.concat(LINE_HEADINGS.map(() => null))];
   return playerEntries
     .map((playerEntry) => ({ playerEntry, player: playersById[playerEntry.playerId] }))
-    .sort(compareByJersey)
+    .sort(compareRowsByJersey)
     .map(({ playerEntry, player }) =>
       gameFields.concat(
         readColumns(PLAYER_COLUMNS, player),
@@ -109,7 +105,7 @@ export async function shareTotalsCsv(context, filter) {
   const stats = await loadReportedStats(context, filter);
   const rows = computePlayerTotals(stats)
     .map(({ key, totals }) => ({ totals, player: stats.playersById[key] }))
-    .sort(compareByJersey)
+    .sort(compareRowsByJersey)
     .map(({ player, totals }) => [...readColumns(PLAYER_COLUMNS, player), ...readStatColumns(player, totals)]);
   if (rows.length !== 1) rows.push([null, 'Total', ...readColumns(STAT_COLUMNS, stats.totals)]);
   const headings = [...Object.keys(PLAYER_COLUMNS), ...Object.keys(STAT_COLUMNS)];

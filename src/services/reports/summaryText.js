@@ -1,13 +1,6 @@
 import { FIGURES } from '../../models/figures';
-import { formatJersey, formatPlayerLabel } from '../../models/player';
 import { hasGoalkeeperCounters } from '../../models/statLine';
 import { formatCount } from '../../utils/text';
-
-/** "#22 Miles Grant". Reports have room for the first name, which screens omit. Null is the Team line. */
-export function formatReportName(player) {
-  if (!player) return formatPlayerLabel(player);
-  return [formatJersey(player), player.firstName, player.lastName].filter(Boolean).join(' ');
-}
 
 /** Describes `totals` in words, one line per subject, omitting what was not recorded. */
 export function describeTotals(totals) {
