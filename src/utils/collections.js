@@ -25,3 +25,8 @@ export const toggleItem = (items, item) =>
 
 /** Converts `{ [value]: label }` to the `{ value, label }` list that choice controls take. */
 export const toOptions = (labelsByValue) => Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
+
+export function splitIntoChunks(items, chunkSize) {
+  const chunkCount = Math.ceil(items.length / chunkSize);
+  return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));
+}

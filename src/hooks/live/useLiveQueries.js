@@ -1,10 +1,12 @@
 import { getApplySource } from '../../services/live/liveApplyService';
-import { getLiveParticipants, getLiveSetup, getLiveState } from '../../services/live/liveQueryService';
+import { getLiveParticipants, getLiveSetup, getLiveState, listLiveChoices } from '../../services/live/liveQueryService';
 import { useSnapshotQuery, useStoreQuery } from '../queries/useStoreQuery';
 
 export const useLiveState = (sessionId) => useStoreQuery('liveState', getLiveState, sessionId);
 
 export const useLiveParticipants = (sessionId) => useStoreQuery('liveParticipants', getLiveParticipants, sessionId);
+
+export const useLiveChoices = (mode) => useStoreQuery('liveChoices', listLiveChoices, mode);
 
 export const useLiveSetup = (gameId) => useSnapshotQuery('liveSetup', getLiveSetup, gameId);
 

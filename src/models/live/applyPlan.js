@@ -1,6 +1,8 @@
+import { FIGURES } from '../figures';
 import { hasScore } from '../game';
 import { statLineInputSchema } from '../schemas/statLineSchema';
 import { createStatLine, hasAnyCounter, hasGoalkeeperCounters, splitSeconds, sumCounters } from '../statLine';
+import { STAT_KEYS } from '../stats';
 import { getFieldErrors } from '../validation';
 import { listLiveEvents, listLiveLines } from './liveRecords';
 import { computeLiveScore } from './liveTotals';
@@ -39,4 +41,19 @@ export function buildApplyPlan({ game, session, savedLines, activeActions }, cho
     replaceScore: choices.replaceScore ?? (!hasScore(game) || isStartingScore),
     events: listLiveEvents(session, activeActions),
   };
+}
+
+const SUMMED_FIGURE_KEYS = [...STAT_KEYS.filter((key) => key !== 'minutes' && key !== 'seconds'), 'timeInGoal'];
+
+/** Formats each figure that the planned line raises, for the preview. */
+export function listChangedFigures({ saved, live, result }) {
+  return SUMMED_FIGURE_KEYS.map((key) => FIGURES[key])
+    .filter(({ getValue }) => getValue(live) > 0)
+    .map(({ label, getValue, formatValue }) => ({
+      label,
+      saved: formatValue(saved),
+      live: formatValue(live),
+      result: formatValue(result),
+      hasSavedValue: getValue(saved) > 0,
+    }));
 }

@@ -2,6 +2,8 @@ import { formatPeriod } from '../gameFormat';
 
 export const STARTING_SCORE_RANGE = { min: 0, max: 99 };
 
+export const LOAD_FAILURE_MESSAGE = 'Live session could not be loaded. Retry or start a new session.';
+
 export const isApplied = (session) => session.state === 'applied';
 
 export const compareSessionsOldestFirst = (left, right) => left.createdAt - right.createdAt;

@@ -1,1 +1,7 @@
-export const LIVE_ROUTES = {};
+export const LIVE_ROUTES = {
+  LiveApply: () => require('../../screens/live/LiveApplyScreen').LiveApplyScreen,
+  LiveHistory: () => require('../../screens/live/LiveHistoryScreen').LiveHistoryScreen,
+  LiveScoring: () => require('../../screens/live/LiveScoringScreen').LiveScoringScreen,
+  LiveSetup: () => require('../../screens/live/LiveSetupScreen').LiveSetupScreen,
+  LiveStart: () => require('../../screens/live/LiveStartScreen').LiveStartScreen,
+};

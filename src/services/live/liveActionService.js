@@ -108,7 +108,10 @@ export function deleteAction(context, sessionId, actionId) {
 export function editAction(context, sessionId, { id, ...changes }) {
   return changeActions(context, sessionId, ({ game, session, actions }) => {
     const stored = requireActiveAction(actions, id);
-    const edited = { ...stored, ...parseActionInput({ game, session }, { ...stored, ...changes }) };
+    // Naming the assister as the scorer means that the two were entered the wrong way round.
+    const isSwap = Boolean(changes.playerId) && changes.playerId === stored.assistPlayerId;
+    const values = { ...stored, ...(isSwap && { assistPlayerId: stored.playerId }), ...changes };
+    const edited = { ...stored, ...parseActionInput({ game, session }, values) };
     if (compareByGameTime(stored, edited) !== 0) edited.sortKey = computeSortKey(actions, edited);
     return [edited];
   });

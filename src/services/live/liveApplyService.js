@@ -22,13 +22,20 @@ function readApplySource({ games, statLines, liveSessions, liveActions }, sessio
 
 /** Resolves to the `source` argument of buildApplyPlan, for the preview. Writes nothing. */
 export async function getApplySource({ store, device }, sessionId) {
-  return readApplySource(await store.readCollections(SOURCE_COLLECTIONS), sessionId, device.getTime());
+  const previewedAtMs = device.getTime();
+  return {
+    ...readApplySource(await store.readCollections(SOURCE_COLLECTIONS), sessionId, previewedAtMs),
+    previewedAtMs,
+  };
 }
 
-/** Adds the session's totals and events to its game in one save. Does nothing if it is already applied. */
-export function applySession({ store, device }, sessionId, choices = {}) {
+/**
+ * Adds the session's totals and events to its game in one save, or does nothing if it is already applied. A running
+ * clock is stopped as of `previewedAtMs`, so that the saved time in goal equals the previewed one.
+ */
+export function applySession({ store, device }, sessionId, { previewedAtMs, ...choices } = {}) {
   return store.runTransaction([...SOURCE_COLLECTIONS, 'gameEvents'], (transaction) => {
-    const source = readApplySource(transaction, sessionId, device.getTime());
+    const source = readApplySource(transaction, sessionId, previewedAtMs ?? device.getTime());
     const { game, session, savedLines } = source;
     if (isApplied(session)) return;
 

@@ -8,6 +8,7 @@ import { comparePlayersByJersey } from '../../models/player';
 import { liveActionSchema } from '../../models/schemas/liveActionSchema';
 import { liveSessionSchema } from '../../models/schemas/liveSessionSchema';
 import { parseStoredRecord } from '../../models/validation';
+import { listGames } from '../gameService';
 import { requireRecord, resolvePlayers } from '../recordLookup';
 
 // getLiveState runs after every tap. Records are immutable, so each is validated only the first time it is seen.
@@ -77,6 +78,16 @@ export async function listOpenSessions({ store }) {
     .map((session) => ({ session, game: games.getById(session.gameId) }));
 }
 
+/** Resolves to the open sessions of `mode`, and its other saved games, newest first. */
+export async function listLiveChoices(context, mode) {
+  const openSessions = (await listOpenSessions(context)).filter(({ game }) => game.mode === mode);
+  const openGameIds = new Set(openSessions.map(({ game }) => game.id));
+  const otherGames = (await listGames(context, mode)).filter(
+    (game) => game.status === 'saved' && !openGameIds.has(game.id),
+  );
+  return { openSessions, otherGames };
+}
+
 function findLastTeamSession({ liveSessions, games }, teamId) {
   const teamSessions = liveSessions.listAll().filter((session) => games.getById(session.gameId)?.teamId === teamId);
   return teamSessions
@@ -84,7 +95,7 @@ function findLastTeamSession({ liveSessions, games }, teamId) {
     .findLast((session) => liveSessionSchema.safeParse(session).success);
 }
 
-/** Resolves to `{ game, team, players, defaults }`. The defaults repeat the last choices made for the game's team. */
+/** Resolves to `{ game, team, players, defaults, sessions }`. The defaults repeat the team's last choices. */
 export async function getLiveSetup({ store }, gameId) {
   const collections = await store.readCollections(['games', 'teams', 'players', 'statLines', 'liveSessions']);
   const game = requireRecord(collections.games, gameId, 'game');
@@ -111,5 +122,5 @@ export async function getLiveSetup({ store }, gameId) {
     trackedPlayerIds: availableLines.map((line) => line.playerId),
     startGoalkeeperId: goalkeeperLine?.playerId ?? null,
   };
-  return { game, team, players, defaults };
+  return { game, team, players, defaults, sessions: await listGameSessions({ store }, gameId) };
 }

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useGameSessions } from '../../hooks/queries/useLiveSessions';
+import { isApplied } from '../../models/live/liveSession';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+
+/** Start or Resume, and Live history, for a game's detail. */
+export function LiveGameButtons({ gameId }) {
+  const navigation = useNavigation();
+  const { data: sessions = [] } = useGameSessions(gameId);
+  const openSession = sessions.findLast((session) => !isApplied(session));
+
+  return (
+    <Columns>
+      {openSession ? (
+        <Button
+          icon="live"
+          label="Resume Live"
+          accessibleName="Resume Live Scoring"
+          onPress={() => navigation.navigate('LiveScoring', { sessionId: openSession.id, gameId })}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="live"
+          label={sessions.length > 0 ? 'Live Scoring' : 'Start Live Scoring'}
+          accessibleName="Start Live Scoring"
+          onPress={() => navigation.navigate('LiveSetup', { gameId })}
+        />
+      )}
+      {sessions.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="history"
+          label="Live history"
+          onPress={() => navigation.navigate('LiveHistory', { gameId })}
+        />
+      )}
+    </Columns>
+  );
+}

@@ -1,0 +1,74 @@
+import { GameTimeDialog } from '../../components/live/GameTimeDialog';
+import { OvertimeDialog } from '../../components/live/OvertimeDialog';
+import { useDialogs } from '../../context/DialogContext';
+import { useDevice } from '../../context/ServiceContext';
+import { formatGameTime, getPeriodLengthSec, isOvertimePeriod } from '../../models/gameFormat';
+import { getElapsedSec, isPeriodOver } from '../../models/live/gameClock';
+import { findDecidingGoal } from '../../models/live/gamePhase';
+import { advancePeriod, endGame, pauseClock, setClock, startClock } from '../../services/live/liveClockService';
+import { useSessionCommand } from './useSessionCommand';
+
+export function useClockControls(liveState) {
+  const { session } = liveState;
+  const device = useDevice();
+  const runCommand = useSessionCommand(session.id);
+  const { showDialog, showMenu } = useDialogs();
+  const getGameTime = () => ({ period: session.currentPeriod, clockSec: getElapsedSec(session, device.getTime()) });
+
+  async function openSetClock() {
+    const lastPeriod = Math.max(session.periods, session.currentPeriod) + 1;
+    const time = await showDialog(GameTimeDialog, {
+      title: 'Set clock',
+      format: session,
+      lastPeriod,
+      initialTime: getGameTime(),
+    });
+    if (time) runCommand(setClock, { period: time.period, elapsedSec: time.clockSec });
+  }
+
+  function toggleClock() {
+    if (isPeriodOver(session, device.getTime())) openSetClock();
+    else runCommand(session.state === 'running' ? pauseClock : startClock);
+  }
+
+  async function startNextPeriod() {
+    const period = session.currentPeriod + 1;
+    if (!isOvertimePeriod(session, period)) {
+      runCommand(setClock, { period, elapsedSec: 0 });
+      return;
+    }
+    const overtimeLengthMin = await showDialog(OvertimeDialog, {
+      initialLengthMin: getPeriodLengthSec(session, period) / 60,
+    });
+    if (overtimeLengthMin) runCommand(advancePeriod, { overtimeLengthMin });
+  }
+
+  function finishGame() {
+    if (isOvertimePeriod(session, session.currentPeriod)) {
+      runCommand(endGame);
+      return;
+    }
+    showMenu({
+      title: 'End game',
+      message: 'This decides the goalkeepers’ time. You can still add and correct stats afterwards.',
+      items: [
+        {
+          icon: 'endGame',
+          label: 'Played to the end',
+          description: 'Every period counts in full',
+          onSelect: () => runCommand(endGame),
+        },
+        {
+          icon: 'clock',
+          label: 'Ended early',
+          description: `Time stops at ${formatGameTime(session, getGameTime())}`,
+          onSelect: () => runCommand(endGame, { endedEarly: true }),
+        },
+      ],
+    });
+  }
+
+  const finishAtDecidingGoal = () => runCommand(endGame, { elapsedSec: findDecidingGoal(liveState)?.clockSec });
+
+  return { toggleClock, openSetClock, startNextPeriod, finishGame, finishAtDecidingGoal };
+}

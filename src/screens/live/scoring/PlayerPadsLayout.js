@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { JerseyGrid } from '../../../components/live/JerseyGrid';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { getPadRows } from '../../../models/live/actionPads';
+import { summarizeCounters } from '../../../models/live/actionText';
+import { formatPlayerLabel } from '../../../models/player';
+import { SPACING } from '../../../styles/tokens';
+import { splitIntoChunks } from '../../../utils/collections';
+import { ActionPad, PadHeading } from './ActionPad';
+import { AssistPrompt } from './AssistPrompt';
+
+export const MAX_PLAYER_PAD_COUNT = 3;
+
+/** Three pads of three rows each need a window this tall. In a shorter one each has two rows. */
+const NINE_ROW_MIN_HEIGHT_DP = 900;
+
+function PlayerPad({ playerId, role, discipline, isDense, isInGoal, isFreePosition, onPressButton }) {
+  const standardRows = getPadRows({ role, discipline, hasAssistedGoal: false });
+  const keys = standardRows.flat();
+  const handlePress = useStableCallback((buttonKey) => onPressButton(buttonKey, playerId, keys));
+  return (
+    <ActionPad
+      rows={isDense ? splitIntoChunks(keys, Math.ceil(keys.length / 2)) : standardRows}
+      textVariant={isDense ? 'captionBold' : 'bodyBold'}
+      disabledKeys={isInGoal ? ['inGoal'] : []}
+      isFreePosition={isFreePosition}
+      onPress={handlePress}
+    />
+  );
+}
+
+/** For up to three players: each has a pad, so a stat is one tap. */
+export function PlayerPadsLayout({ liveState, participants: { players, playersById }, padState, padHandlers }) {
+  const { session, countersByLine, goalkeeperId } = liveState;
+  const { isFreePosition, followUp } = padState;
+  const isShortWindow = useWindowDimensions().height < NINE_ROW_MIN_HEIGHT_DP;
+
+  if (followUp?.type === 'assist') {
+    const teammates = players.filter((player) => player.id !== followUp.playerId);
+    return (
+      <View style={styles.pad}>
+        <AssistPrompt scorer={playersById[followUp.playerId]} onCancel={padHandlers.onCancelFollowUp} />
+        <JerseyGrid label="Players" players={teammates} columnCount={1} onPress={padHandlers.onPressCard} />
+      </View>
+    );
+  }
+
+  return players.map((player) => (
+    <View key={player.id} role="group" aria-label={formatPlayerLabel(player)} style={styles.pad}>
+      <PadHeading
+        title={formatPlayerLabel(player)}
+        summary={summarizeCounters(session.roles[player.id], countersByLine[player.id])}
+        isFreePosition={isFreePosition}
+      />
+      <PlayerPad
+        playerId={player.id}
+        role={session.roles[player.id]}
+        discipline={session.discipline}
+        isDense={isShortWindow && players.length === MAX_PLAYER_PAD_COUNT}
+        isInGoal={player.id === goalkeeperId}
+        isFreePosition={isFreePosition}
+        onPressButton={padHandlers.onPressButton}
+      />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({ pad: { flex: 1, gap: SPACING.xs } });

@@ -1,0 +1,118 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { IconButton } from '../../../components/ui/Button';
+import { Glyph } from '../../../components/ui/Glyph';
+import { HeroSurface } from '../../../components/ui/HeroCard';
+import { Touchable } from '../../../components/ui/Touchable';
+import { Typography } from '../../../components/ui/Typography';
+import { useElapsedSec } from '../../../hooks/live/useElapsedSec';
+import { formatPeriod, formatTimeLeft } from '../../../models/gameFormat';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { RADIUS, SPACING } from '../../../styles/tokens';
+
+function SideScore({ name, goals }) {
+  const styles = useStyles();
+  const label = `${name} score: ${goals}`;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
+  return (
+    <View accessible role="status" aria-live="polite" aria-label={label} style={styles.side}>
+      <Typography
+        variant="eyebrow"
+        color="onHeroMuted"
+        isCentered
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.name}
+      >
+        {name}
+      </Typography>
+      <Typography variant="score" color="onHero" isCentered allowFontScaling={false} style={styles.score}>
+        {goals}
+      </Typography>
+    </View>
+  );
+}
+
+function ClockFace({ period, timeLeft, isRunning, onPress, onLongPress }) {
+  const styles = useStyles();
+  const stoppedControl = timeLeft === '0:00' ? { verb: 'Set', icon: 'clock' } : { verb: 'Start', icon: 'play' };
+  const { verb, icon } = isRunning ? { verb: 'Pause', icon: 'pause' } : stoppedControl;
+  return (
+    <Touchable
+      label={`${verb} clock, ${period} ${timeLeft}`}
+      style={styles.clock}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      <Typography variant="captionBold" color="onHeroMuted" allowFontScaling={false}>
+        {period}
+      </Typography>
+      <View style={styles.clockRow}>
+        <Glyph name={icon} color={isRunning ? 'onHero' : 'ball'} />
+        <Typography variant="score" color="onHero" allowFontScaling={false} style={styles.time}>
+          {timeLeft}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+function GameClock({ session, onPress, onLongPress }) {
+  const timeLeft = formatTimeLeft(session, session.currentPeriod, useElapsedSec(session));
+  const period = formatPeriod(session, session.currentPeriod);
+  return (
+    <ClockFace
+      period={period}
+      timeLeft={timeLeft}
+      isRunning={session.state === 'running'}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    />
+  );
+}
+
+export function Scoreboard({
+  session,
+  score,
+  teamLabel,
+  opponentLabel,
+  onBack,
+  onToggleClock,
+  onSetClock,
+  onOpenMenu,
+}) {
+  const styles = useStyles();
+  return (
+    <HeroSurface style={styles.board}>
+      <IconButton icon="back" label="Back" color="onHero" onPress={onBack} />
+      <SideScore name={teamLabel} goals={score.ourScore} />
+      <GameClock session={session} onPress={onToggleClock} onLongPress={onSetClock} />
+      <SideScore name={opponentLabel} goals={score.theirScore} />
+      <IconButton icon="menu" label="Game menu" color="onHero" onPress={onOpenMenu} />
+    </HeroSurface>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  board: { flexDirection: 'row', alignItems: 'center', height: 68 },
+  side: { flex: 1, paddingHorizontal: 2 },
+  name: { letterSpacing: 0.3 },
+  score: { lineHeight: 46 },
+  clock: {
+    width: 118,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.heroEdge,
+    backgroundColor: palette.heroTile,
+  },
+  clockRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  time: { fontSize: 34, lineHeight: 38, fontVariant: ['tabular-nums'] },
+}));

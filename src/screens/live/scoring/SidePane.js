@@ -1,0 +1,37 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
+import { TimelineList } from '../../../components/live/TimelineList';
+import { Typography } from '../../../components/ui/Typography';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { SPACING } from '../../../styles/tokens';
+
+/** The timeline and the running box score, beside the cards on a tablet. */
+export function SidePane({ liveState, participants, onPressAction }) {
+  const styles = useStyles();
+  // These tables are large, so they render after the tap has painted.
+  const deferredState = useDeferredValue(liveState);
+  return (
+    <View style={styles.pane}>
+      <Typography role="heading" aria-level={2} variant="heading" style={styles.title}>
+        Timeline
+      </Typography>
+      <View style={styles.timeline}>
+        <TimelineList liveState={deferredState} playersById={participants.playersById} onPressAction={onPressAction} />
+      </View>
+      <View style={styles.boxScore}>
+        <ScrollBody>
+          <LiveBoxScore liveState={deferredState} participants={participants} />
+        </ScrollBody>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  pane: { flex: 1, borderLeftWidth: 1, borderLeftColor: palette.edge },
+  title: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
+  timeline: { flex: 2 },
+  boxScore: { flex: 3, paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: palette.edge },
+}));

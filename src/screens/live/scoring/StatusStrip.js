@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { PadButton } from '../../../components/live/PadButton';
+import { Typography } from '../../../components/ui/Typography';
+import { useDevice } from '../../../context/ServiceContext';
+import { createThemedStyles } from '../../../styles/createThemedStyles';
+import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
+
+export const STEP_LABELS = {
+  apply: 'Apply to match stats',
+  nextPeriod: 'Next period',
+  overtime: 'Overtime',
+  endGame: 'End game',
+};
+
+/**
+ * The provisional banner, with the next step as its button. A prompt appears here and not in a dialog, because a
+ * dialog that opens by itself would take a tap that was meant for a stat.
+ */
+export function StatusStrip({ step = 'apply', message, onStep, children }) {
+  const styles = useStyles();
+  const { haptics } = useDevice();
+
+  useEffect(() => {
+    if (message) haptics.playWarning();
+  }, [haptics, message]);
+
+  // A tied game may also stay a tie.
+  const steps = step === 'overtime' ? [step, 'apply'] : [step];
+  return (
+    <View style={styles.strip}>
+      <View style={styles.banner}>
+        <View style={styles.texts}>
+          {Boolean(message) && (
+            <Typography role="alert" variant="smallBold" numberOfLines={1} allowFontScaling={false}>
+              {message}
+            </Typography>
+          )}
+          <Typography variant="captionBold" color="warning" maxFontSizeMultiplier={message ? 1 : 1.15}>
+            Provisional – not yet in match stats
+          </Typography>
+        </View>
+        {steps.length === 1 && children}
+      </View>
+      {steps.map((stepName) => (
+        <View key={stepName} style={stepName === 'overtime' ? styles.narrowStep : styles.step}>
+          <PadButton
+            tone={message && stepName === step ? 'primary' : 'plain'}
+            textVariant="smallBold"
+            label={STEP_LABELS[stepName]}
+            onPress={() => onStep(stepName)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  strip: { flexDirection: 'row', height: TOUCH_TARGET_DP, gap: SPACING.xs },
+  banner: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.warningSurface,
+  },
+  texts: { flex: 1 },
+  step: { width: 92 },
+  narrowStep: { width: 74 },
+}));

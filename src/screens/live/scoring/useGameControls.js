@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDialogs } from '../../../context/DialogContext';
+import { useClockControls } from '../../../hooks/live/useClockControls';
+import { useLateArrival } from '../../../hooks/live/useLateArrival';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { STEP_LABELS } from './StatusStrip';
+
+/** Stable handlers for the scoreboard, its menu and the status strip. */
+export function useGameControls(liveState, { game, team }, onPressButton) {
+  const { session } = liveState;
+  const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const clock = useClockControls(liveState);
+  const addLateArrival = useLateArrival(session, team);
+  const openApply = () => navigation.navigate('LiveApply', { sessionId: session.id });
+
+  function openMenu() {
+    const nextPeriodLabel = session.currentPeriod < session.periods ? STEP_LABELS.nextPeriod : STEP_LABELS.overtime;
+    showMenu({
+      title: 'Game menu',
+      items: [
+        { icon: 'clock', label: 'Set clock', onSelect: clock.openSetClock },
+        { icon: 'next', label: nextPeriodLabel, onSelect: clock.startNextPeriod },
+        { icon: 'pause', label: 'Our timeout', onSelect: () => onPressButton('timeout') },
+        { icon: 'pause', label: 'Their timeout', onSelect: () => onPressButton('theirTimeout') },
+        game.mode === 'coach' && { icon: 'addPlayer', label: 'Add a late arrival', onSelect: addLateArrival },
+        session.state !== 'ended' && { icon: 'endGame', label: STEP_LABELS.endGame, onSelect: clock.finishGame },
+        { icon: 'apply', label: STEP_LABELS.apply, onSelect: openApply },
+      ],
+    });
+  }
+
+  function runStep(step) {
+    if (step === 'apply') openApply();
+    else if (step === 'endGame') clock.finishAtDecidingGoal();
+    else clock.startNextPeriod();
+  }
+
+  return {
+    onBack: navigation.goBack,
+    onToggleClock: useStableCallback(clock.toggleClock),
+    onSetClock: useStableCallback(clock.openSetClock),
+    onOpenMenu: useStableCallback(openMenu),
+    onStep: useStableCallback(runStep),
+  };
+}
