@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useServiceContext } from '../context/ServiceContext';
 
-/** Returns `{ saveError, blockedEntryCount }`. */
+/** Returns `{ saveError, foldError, blockedEntryCount }`. */
 export function useStoreStatus() {
   const { store } = useServiceContext();
   return useSyncExternalStore(

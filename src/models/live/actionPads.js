@@ -15,7 +15,7 @@ export const PAD_BUTTONS = {
   more: { label: 'More' },
 };
 
-const DISCIPLINE_KEYS = {
+export const DISCIPLINE_KEYS = {
   boys: {
     won: 'faceoffWon',
     lost: 'faceoffLost',

@@ -8,7 +8,11 @@ export const idSchema = z
   .min(1)
   .max(200)
   .refine((id) => !(id in Object.prototype));
-export const timestampSchema = z.int().min(0);
+// A later time cannot be formatted as a date.
+export const timestampSchema = z
+  .int()
+  .min(0)
+  .max(Date.UTC(9999, 0, 1));
 export const countSchema = z.int(COUNT_MESSAGE).min(0, COUNT_MESSAGE);
 export const localDateSchema = z.iso.date('Choose a date.');
 export const sideSchema = z.enum(['us', 'them']);

@@ -1,3 +1,4 @@
+import { BackupReminder } from '../../components/backup/BackupReminder';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { HeroCard } from '../../components/ui/HeroCard';
@@ -10,6 +11,7 @@ export function MoreScreen({ navigation }) {
     <ScreenFrame title="More">
       <ScrollBody>
         <HeroCard eyebrow="Creasebook" title="Your records stay on this device" />
+        <BackupReminder />
         {Object.entries(MENU_LINK_GROUPS).map(([groupName, links]) => (
           <Panel key={groupName} isCompact>
             {links.map(({ routeName, ...rowProps }) => (
