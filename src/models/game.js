@@ -1,9 +1,12 @@
 import { DEFAULT_FORMAT } from './gameFormat';
 import { getYear } from './localDate';
+import { comparePlayersByJersey } from './player';
 import { hasAnyCounter } from './statLine';
 
 export const RESULT_LABELS = { win: 'Win', loss: 'Loss', tie: 'Tie' };
 export const NO_SCORE_LABEL = 'No score yet';
+export const PLAYER_REQUIRED_MESSAGE = 'Choose a player.';
+export const LOCKED_MESSAGE = 'This game has live history, so its tracked players and their roles cannot be changed.';
 
 /** `format` is null until live setup or the editor sets it. */
 export const GAME_DEFAULTS = {
@@ -69,4 +72,12 @@ export const formatWinLossRecord = ({ win, loss, tie }) => `${win}–${loss}–$
 export function compareGamesNewestFirst(left, right) {
   if (left.date === right.date) return right.createdAt - left.createdAt;
   return left.date < right.date ? 1 : -1;
+}
+
+/** Returns a game's `lines` in jersey order, with the Team line last. */
+export function sortLinesByJersey(lines, playersById) {
+  const playerLines = lines
+    .filter((line) => line.playerId)
+    .sort((left, right) => comparePlayersByJersey(playersById[left.playerId], playersById[right.playerId]));
+  return [...playerLines, ...lines.filter((line) => !line.playerId)];
 }

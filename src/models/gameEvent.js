@@ -34,6 +34,35 @@ export function computeScoreByPeriod(game, events) {
   return tallyGoalsByPeriod(format, goals, format.periods + (game.overtime ? 1 : 0));
 }
 
+/** Maps each goal among the sorted `events` to the score after it. Empty unless they account for the game's score. */
+export function computeRunningScores(game, events) {
+  const scoresByEventId = new Map();
+  if (!computeScoreByPeriod(game, events)) return scoresByEventId;
+  const score = { ourScore: 0, theirScore: 0 };
+  for (const goal of events.filter((event) => event.type === 'goal')) {
+    score[goal.side === 'us' ? 'ourScore' : 'theirScore'] += 1;
+    scoresByEventId.set(goal.id, { ...score });
+  }
+  return scoresByEventId;
+}
+
+/** Which optional fields apply to an event of this `type` and `side`. */
+export const getApplicableFields = ({ type, side }) => ({
+  hasPlayer: side === 'us' && type !== 'timeout',
+  hasAssist: side === 'us' && type === 'goal',
+  hasDuration: type === 'infraction',
+});
+
+export function clearInapplicableFields(event) {
+  const { hasPlayer, hasAssist, hasDuration } = getApplicableFields(event);
+  return {
+    ...event,
+    playerId: hasPlayer ? event.playerId : null,
+    assistPlayerId: hasAssist && event.assistPlayerId !== event.playerId ? event.assistPlayerId : null,
+    durationSec: hasDuration ? event.durationSec : null,
+  };
+}
+
 /** Totals our side's infractions among `events`. */
 export function sumInfractions(events) {
   const infractions = events.filter((event) => event.type === 'infraction' && event.side === 'us');

@@ -5,8 +5,11 @@ import {
   GAME_DEFAULTS,
   getDefaultSeason,
   listLockedPlayerIds,
+  LOCKED_MESSAGE,
+  PLAYER_REQUIRED_MESSAGE,
 } from '../models/game';
 import { compareByGameTime, GAME_EVENT_DEFAULTS } from '../models/gameEvent';
+import { findRemovedIds } from '../models/gameForm/formChanges';
 import { toLocalDate } from '../models/localDate';
 import { getDefaultRole } from '../models/player';
 import { gameEventInputSchema, gameEventSchema } from '../models/schemas/gameEventSchema';
@@ -17,7 +20,7 @@ import { parseInput, parseStoredRecord } from '../models/validation';
 import { isEmptyObject, pickChangedFields } from '../utils/collections';
 import { requireRecord, resolvePlayers } from './recordLookup';
 
-const LOCKED_MESSAGE = 'This game has live history, so its tracked players and their roles cannot be changed.';
+const SAVE_COLLECTIONS = ['games', 'teams', 'players', 'statLines', 'gameEvents', 'liveSessions'];
 
 /** Lists the games of `mode`, newest first, without loading stat lines. */
 export async function listGames({ store }, mode) {
@@ -45,6 +48,11 @@ export async function getGameDetail({ store }, gameId) {
   return { game, team: teams.getById(game.teamId), lines, events, playersById: resolvePlayers(players, playerIds) };
 }
 
+/** Stages `record` unless it equals `stored`, so that an unchanged record keeps its `updatedAt`. */
+function putIfChanged(collection, stored, record) {
+  return stored && isEmptyObject(pickChangedFields(stored, record)) ? stored : collection.putRecord(record);
+}
+
 /** Stages the line changes and returns all of the game's resulting lines. */
 function stageLines({ statLines, players }, game, { lineChanges, removedPlayerIds, lockedPlayerIds }) {
   const linesByPlayer = new Map(statLines.listBy('gameId', game.id).map((line) => [line.playerId, line]));
@@ -66,7 +74,7 @@ function stageLines({ statLines, players }, game, { lineChanges, removedPlayerId
     const line = { ...base, ...parseInput(draftStatLineSchema, { ...base, ...changes }) };
     if (stored && line.role !== stored.role && lockedPlayerIds.includes(playerId))
       throw new ValidationError(LOCKED_MESSAGE);
-    linesByPlayer.set(playerId, statLines.putRecord(line));
+    linesByPlayer.set(playerId, putIfChanged(statLines, stored, line));
   }
   return [...linesByPlayer.values()];
 }
@@ -74,24 +82,20 @@ function stageLines({ statLines, players }, game, { lineChanges, removedPlayerId
 function stageEvents({ gameEvents }, gameId, { eventChanges, removedEventIds }) {
   for (const eventId of removedEventIds) gameEvents.removeRecord(eventId);
   for (const { id, ...changes } of eventChanges) {
-    const stored = gameEvents.getById(id) ?? GAME_EVENT_DEFAULTS;
-    gameEvents.putRecord({ ...parseInput(gameEventInputSchema, { ...stored, ...changes }), id, gameId });
+    const stored = gameEvents.getById(id);
+    const input = parseInput(gameEventInputSchema, { ...GAME_EVENT_DEFAULTS, ...stored, ...changes });
+    putIfChanged(gameEvents, stored, { ...stored, ...input, id, gameId });
   }
 }
 
 function validateSavedLines(game, lines) {
   if (game.mode === 'individual' && (lines.length !== 1 || lines[0].playerId === null)) {
-    throw new ValidationError('Choose a player.', { playerId: 'Choose a player.' });
+    throw new ValidationError(PLAYER_REQUIRED_MESSAGE, { playerId: PLAYER_REQUIRED_MESSAGE });
   }
   for (const line of lines) parseInput(statLineInputSchema, line);
 }
 
-/**
- * Creates the game `id`, or merges the given changes into the stored records, in one save. Each of `lines` is a
- * `playerId` (null for the Team line) with its changed fields, and each of `events` is an `id` with its changed
- * fields. Anything that is not named stays as stored.
- */
-export function saveGame({ store, device }, request) {
+function stageGame(transaction, device, request) {
   const {
     id = device.createId(),
     lines = [],
@@ -100,28 +104,47 @@ export function saveGame({ store, device }, request) {
     removedEventIds = [],
     ...changes
   } = request;
-  const collectionNames = ['games', 'teams', 'players', 'statLines', 'gameEvents', 'liveSessions'];
+  const nowMs = device.getTime();
+  const stored = transaction.games.getById(id);
+  const base = stored ?? { ...GAME_DEFAULTS, id, date: toLocalDate(nowMs), createdAt: nowMs };
+  const game = { ...base, ...parseInput(gameInputSchema, { ...base, ...changes }) };
 
-  return store.runTransaction(collectionNames, (transaction) => {
-    const nowMs = device.getTime();
-    const stored = transaction.games.getById(id) ?? {
-      ...GAME_DEFAULTS,
-      id,
-      date: toLocalDate(nowMs),
-      createdAt: nowMs,
-    };
-    const game = { ...stored, ...parseInput(gameInputSchema, { ...stored, ...changes }) };
+  const sessions = transaction.liveSessions.listBy('gameId', id);
+  const lockedPlayerIds = listLockedPlayerIds(sessions);
+  const resultingLines = stageLines(transaction, game, { lineChanges: lines, removedPlayerIds, lockedPlayerIds });
+  if (game.status === 'saved') {
+    validateSavedLines(game, resultingLines);
+    // A draft's season stays empty, because its team and date may still change.
     game.season ||= getDefaultSeason(transaction.teams.getById(game.teamId), game.date);
+  }
+  const eventChanges = events.map((event) => ({ ...event, id: event.id ?? device.createId() }));
+  stageEvents(transaction, id, { eventChanges, removedEventIds });
 
-    const sessions = transaction.liveSessions.listBy('gameId', id);
-    const lockedPlayerIds = listLockedPlayerIds(sessions);
-    const resultingLines = stageLines(transaction, game, { lineChanges: lines, removedPlayerIds, lockedPlayerIds });
-    if (game.status === 'saved') validateSavedLines(game, resultingLines);
-    const eventChanges = events.map((event) => ({ ...event, id: event.id ?? device.createId() }));
-    stageEvents(transaction, id, { eventChanges, removedEventIds });
+  return putIfChanged(transaction.games, stored, { ...game, ...deriveGameFields(game, resultingLines, sessions) });
+}
 
-    Object.assign(game, deriveGameFields(game, resultingLines, sessions));
-    return isEmptyObject(pickChangedFields(stored, game)) ? stored : transaction.games.putRecord(game);
+/**
+ * Creates the game `id`, or merges the given changes into the stored records, in one save. Each of `lines` is a
+ * `playerId` (null for the Team line) with its changed fields, and each of `events` is an `id` with its changed
+ * fields. Anything that is not named, here or in `removedPlayerIds` and `removedEventIds`, stays as stored.
+ */
+export function saveGame({ store, device }, request) {
+  return store.runTransaction(SAVE_COLLECTIONS, (transaction) => stageGame(transaction, device, request));
+}
+
+/**
+ * Replaces the draft `id` with the complete form `values`; `status: 'saved'` turns it into a game. A game that is
+ * already saved is returned unchanged, so that a late autosave cannot revert it to a draft.
+ */
+export function replaceDraft({ store, device }, { id, ...values }) {
+  return store.runTransaction(SAVE_COLLECTIONS, (transaction) => {
+    const stored = transaction.games.getById(id);
+    if (stored?.status === 'saved') return stored;
+    const storedRows = {
+      lines: transaction.statLines.listBy('gameId', id),
+      events: transaction.gameEvents.listBy('gameId', id),
+    };
+    return stageGame(transaction, device, { ...values, ...findRemovedIds(storedRows, values), id });
   });
 }
 

@@ -1,0 +1,120 @@
+import { GAME_DEFAULTS, getGameFormat } from '../game';
+import { compareByGameTime } from '../gameEvent';
+import { getPeriodLengthSec } from '../gameFormat';
+import { getDefaultRole } from '../player';
+import { hasAnyCounter } from '../statLine';
+import { ZERO_COUNTERS } from '../stats';
+
+// The form's `values` are a game's fields plus its `lines` and `events`. Each edit below returns new values.
+
+export const EMPTY_LINE_FIELDS = { ...ZERO_COUNTERS, didNotPlay: false, notes: '' };
+
+export const createFormLine = ({ playerId, role = 'field' }) => ({ ...EMPTY_LINE_FIELDS, playerId, role });
+
+export const hasLineEntries = (line) => hasAnyCounter(line) || line.notes !== '';
+
+/** An individual game always has one line, whose `playerId` is null until a player is chosen. */
+export function createFormValues({ game, lines = [], events = [] }) {
+  const needsLine = game.mode === 'individual' && lines.length === 0;
+  return {
+    ...GAME_DEFAULTS,
+    status: 'draft',
+    ...game,
+    lines: needsLine ? [createFormLine({ playerId: null })] : lines,
+    events,
+  };
+}
+
+export function setGameFields(values, fields) {
+  const updated = { ...values, ...fields };
+  return { ...updated, tiebreak: updated.overtime && updated.tiebreak };
+}
+
+export const setLineFields = (values, playerId, fields) => ({
+  ...values,
+  lines: values.lines.map((line) => (line.playerId === playerId ? { ...line, ...fields } : line)),
+});
+
+function addLines(values, lines) {
+  const playerIds = new Set(values.lines.map((line) => line.playerId));
+  return { ...values, lines: [...values.lines, ...lines.filter((line) => !playerIds.has(line.playerId))] };
+}
+
+export function addPlayers(values, players) {
+  const lines = players.map((player) => createFormLine({ playerId: player.id, role: getDefaultRole(player) }));
+  return addLines(values, lines);
+}
+
+export const addTeamLine = (values) => addLines(values, [createFormLine({ playerId: null })]);
+
+function reassignEvents(events, previousPlayerId, playerId) {
+  if (previousPlayerId === null) return events;
+  const replaceId = (id) => (id === previousPlayerId ? playerId : id);
+  return events.map((event) => ({
+    ...event,
+    playerId: replaceId(event.playerId),
+    assistPlayerId: replaceId(event.assistPlayerId),
+  }));
+}
+
+/** The player's events stay in the game, with no player. */
+export const removeLine = (values, playerId) => ({
+  ...values,
+  lines: values.lines.filter((line) => line.playerId !== playerId),
+  events: reassignEvents(values.events, playerId, null),
+});
+
+/**
+ * Sets `team` (a team with its `roster`, or null). A coach draft exchanges its empty player lines for that roster.
+ * A saved game keeps the lines it has, because an empty line there is a game played.
+ */
+export function selectTeam(values, team) {
+  const updated = { ...values, teamId: team?.id ?? null };
+  const hasSavedLineup = values.status === 'saved' && values.lines.some((line) => line.playerId);
+  if (!team || values.mode === 'individual' || hasSavedLineup) return updated;
+
+  const eventPlayerIds = new Set(values.events.flatMap((event) => [event.playerId, event.assistPlayerId]));
+  const isInUse = (line) => line.playerId === null || hasLineEntries(line) || eventPlayerIds.has(line.playerId);
+  return addPlayers({ ...updated, lines: values.lines.filter(isInUse) }, team.roster);
+}
+
+function findSoleTeamId(teams, playerId) {
+  const playerTeams = teams.filter((team) => team.playerIds.includes(playerId));
+  return playerTeams.length === 1 ? playerTeams[0].id : null;
+}
+
+/**
+ * Moves an individual game's line and events to `player`. A draft also takes the player's only team among `teams`,
+ * unless the user chose a team.
+ */
+export function selectPlayer(values, player, teams) {
+  const [line] = values.lines;
+  const isTeamDerived = values.status === 'draft' && values.teamId === findSoleTeamId(teams, line.playerId);
+  return {
+    ...values,
+    teamId: isTeamDerived ? findSoleTeamId(teams, player.id) : values.teamId,
+    lines: [{ ...line, playerId: player.id, role: hasAnyCounter(line) ? line.role : getDefaultRole(player) }],
+    events: reassignEvents(values.events, line.playerId, player.id),
+  };
+}
+
+export const removeEvent = (values, eventId) => ({
+  ...values,
+  events: values.events.filter((event) => event.id !== eventId),
+});
+
+export const putEvent = (values, event) => ({
+  ...values,
+  events: [...removeEvent(values, event.id).events, event].sort(compareByGameTime),
+});
+
+/** Events are entered as time left but stored as time elapsed, so a new period length shifts their `clockSec`. */
+export function setFormatFields(values, fields) {
+  const previousFormat = getGameFormat(values);
+  const format = { ...previousFormat, ...fields };
+  const events = values.events.map((event) => {
+    const offsetSec = getPeriodLengthSec(format, event.period) - getPeriodLengthSec(previousFormat, event.period);
+    return { ...event, clockSec: Math.max(0, event.clockSec + offsetSec) };
+  });
+  return { ...values, format, events };
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { QueryBoundary } from '../../components/layout/QueryBoundary';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
+import { useGameDetail } from '../../hooks/queries/useGames';
+import { getOpponentLabel } from '../../models/game';
+import { toOptions } from '../../utils/collections';
+import { BoxScoreSection } from './detail/BoxScoreSection';
+import { EventsSection } from './detail/EventsSection';
+import { GameHero } from './detail/GameHero';
+import { NotesSection } from './detail/NotesSection';
+import { PeriodScorePanel } from './detail/PeriodScorePanel';
+import { useGameActions } from './detail/useGameActions';
+
+const SECTION_OPTIONS = toOptions({ boxScore: 'Box score', events: 'Events', notes: 'Notes' });
+
+function GameDetailBody({ detail, actions }) {
+  const { game } = detail;
+  const [section, setSection] = useState('boxScore');
+  return (
+    <ScrollBody>
+      <GameHero detail={detail} />
+      {game.status === 'draft' && (
+        <Notice
+          message="This draft counts nowhere until you save it."
+          action={<Button label="Finish" accessibleName="Finish draft" onPress={actions.openEditor} />}
+        />
+      )}
+      {game.excludedFromStats && (
+        <Notice
+          tone="neutral"
+          message="This game is left out of Stats."
+          action={
+            <Button
+              variant="secondary"
+              label="Include"
+              accessibleName="Include in Stats"
+              onPress={actions.includeInStats}
+            />
+          }
+        />
+      )}
+      <PeriodScorePanel detail={detail} />
+      <SegmentedTabs label="Game sections" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => actions.openEditor('players')} />}
+      {section === 'events' && <EventsSection detail={detail} onEdit={() => actions.openEditor('events')} />}
+      {section === 'notes' && <NotesSection detail={detail} onEdit={() => actions.openEditor('notes')} />}
+    </ScrollBody>
+  );
+}
+
+/** The detail pane on a tablet, and the body of GameDetailScreen on a phone. */
+export function GameDetail({ gameId, onBack }) {
+  const detailQuery = useGameDetail(gameId);
+  const detail = detailQuery.error ? null : detailQuery.data;
+  const actions = useGameActions({ gameId, detail, onDeleted: onBack });
+  const headerButtons = (
+    <>
+      {detail && <IconButton icon="edit" label="Edit" onPress={actions.openEditor} />}
+      {(detail || detailQuery.error) && <IconButton icon="menu" label="More actions" onPress={actions.openMenu} />}
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={detail ? `vs ${getOpponentLabel(detail.game)}` : 'Game'}
+      onBack={onBack}
+      actions={headerButtons}
+    >
+      <QueryBoundary query={detailQuery} missingTitle="This game no longer exists">
+        {() => <GameDetailBody detail={detail} actions={actions} />}
+      </QueryBoundary>
+    </ScreenFrame>
+  );
+}
+
+export function GameDetailScreen({ navigation, route }) {
+  return <GameDetail gameId={route.params.gameId} onBack={navigation.goBack} />;
+}

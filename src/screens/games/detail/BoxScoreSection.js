@@ -1,0 +1,45 @@
+import { Button } from '../../../components/ui/Button';
+import { DataTable } from '../../../components/ui/DataTable';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Panel } from '../../../components/ui/Panel';
+import { Typography } from '../../../components/ui/Typography';
+import { buildBoxScore } from '../../../models/boxScore';
+import { formatPlayerLabel } from '../../../models/player';
+import { joinParts } from '../../../utils/text';
+import { PlayerLinePanel } from './PlayerLinePanel';
+
+function TablePanel({ title, table }) {
+  return (
+    <Panel title={title}>
+      <DataTable label={title} rowHeading="Player" {...table} />
+      <Typography variant="caption" color="muted">
+        {joinParts(...table.columns.map((column) => `${column.abbreviation}:\u00a0${column.label}`))}
+      </Typography>
+    </Panel>
+  );
+}
+
+export function BoxScoreSection({ detail, onEdit }) {
+  const { game, lines, playersById } = detail;
+  if (lines.length === 0) {
+    return (
+      <EmptyState icon="team" title="No players in this game" message="Add players to keep their stats.">
+        <Button variant="tinted" label="Add players" icon="addPlayer" onPress={onEdit} />
+      </EmptyState>
+    );
+  }
+  if (game.mode === 'individual' && lines.length === 1) {
+    return <PlayerLinePanel line={lines[0]} player={playersById[lines[0].playerId]} />;
+  }
+
+  const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
+  return (
+    <>
+      {field && <TablePanel title="Field" table={field} />}
+      {goalkeepers && <TablePanel title="Goalkeepers" table={goalkeepers} />}
+      {absentPlayers.length > 0 && (
+        <Panel title="Did not play" subtitle={absentPlayers.map(formatPlayerLabel).join(', ')} />
+      )}
+    </>
+  );
+}

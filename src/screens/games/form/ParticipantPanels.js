@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../../components/ui/Button';
+import { Field, FieldMessage } from '../../../components/ui/Field';
+import { LinkRow } from '../../../components/ui/MenuRow';
+import { Notice } from '../../../components/ui/Notice';
+import { Panel } from '../../../components/ui/Panel';
+import { SelectField } from '../../../components/ui/SelectField';
+import { LOCKED_MESSAGE } from '../../../models/game';
+import { selectPlayer, selectTeam } from '../../../models/gameForm/formValues';
+import { formatFullName, formatJersey, getShortName } from '../../../models/player';
+import { SPACING } from '../../../styles/tokens';
+import { formatCount, joinParts } from '../../../utils/text';
+import { RosterButtons } from './RosterButtons';
+
+/** A picker of records beside a button that creates one. With nothing to pick, only the button is shown. */
+function RecordSelect({ label, options, createLabel, onCreate, error, disabled, ...selectProps }) {
+  if (options.every((option) => option.value === null)) {
+    return (
+      <Field label={label} error={error}>
+        <Button variant="tinted" icon="add" label={createLabel} onPress={onCreate} />
+      </Field>
+    );
+  }
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.select}>
+          <SelectField label={label} options={options} disabled={disabled} {...selectProps} />
+        </View>
+        <IconButton isOutlined icon="add" color="link" label={createLabel} disabled={disabled} onPress={onCreate} />
+      </View>
+      <FieldMessage error={error} />
+    </View>
+  );
+}
+
+function TeamSelect({ form: { team, options, applyEdit }, onCreate }) {
+  const teams = team && !options.teams.includes(team) ? [{ ...team, roster: [] }, ...options.teams] : options.teams;
+  return (
+    <RecordSelect
+      label="Team"
+      options={[
+        { value: null, label: 'No team' },
+        ...teams.map(({ id, name, season }) => ({ value: id, label: joinParts(name, season) })),
+      ]}
+      value={team?.id ?? null}
+      onChange={(teamId) =>
+        applyEdit(
+          selectTeam,
+          teams.find(({ id }) => id === teamId),
+        )
+      }
+      createLabel="New team"
+      onCreate={onCreate}
+    />
+  );
+}
+
+const toPlayerOption = (player) => ({
+  value: player.id,
+  label: joinParts(formatFullName(player), getShortName(player) && formatJersey(player)),
+});
+
+export function PlayerPanel({ form, rosterActions }) {
+  const { options, playersById, submitError, applyEdit } = form;
+  const [{ playerId }] = form.values.lines;
+  const isLocked = form.lockedPlayerIds.includes(playerId);
+  const playerOptions = options.players.map(toPlayerOption);
+  const currentOption = playerId ? toPlayerOption(playersById[playerId]) : { value: null, label: 'Choose a player' };
+  const isListed = playerOptions.some((option) => option.value === playerId);
+
+  return (
+    <Panel>
+      <RecordSelect
+        label="Player"
+        options={isListed ? playerOptions : [currentOption, ...playerOptions]}
+        value={playerId}
+        onChange={(id) => id && applyEdit(selectPlayer, playersById[id], options.teams)}
+        error={playerId === null ? submitError?.message : undefined}
+        disabled={isLocked}
+        createLabel="New player"
+        onCreate={rosterActions.createPlayer}
+      />
+      {isLocked && <Notice tone="neutral" icon="lock" message={LOCKED_MESSAGE} />}
+      <TeamSelect form={form} onCreate={rosterActions.createTeam} />
+    </Panel>
+  );
+}
+
+export function TeamPanel({ form, rosterActions, onShowPlayers }) {
+  const playerCount = form.values.lines.filter((line) => line.playerId).length;
+  return (
+    <Panel>
+      <TeamSelect form={form} onCreate={rosterActions.createTeam} />
+      {playerCount > 0 ? (
+        <LinkRow
+          icon="team"
+          label={formatCount(playerCount, 'player')}
+          description="Lineup and stats"
+          onPress={onShowPlayers}
+        />
+      ) : (
+        <Field label="Players">
+          <RosterButtons rosterActions={rosterActions} />
+        </Field>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  select: { flex: 1 },
+});

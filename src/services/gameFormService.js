@@ -1,0 +1,69 @@
+import { listLockedPlayerIds } from '../models/game';
+import { createFormLine, createFormValues, selectPlayer, selectTeam } from '../models/gameForm/formValues';
+import { isApplied } from '../models/live/liveSession';
+import { toLocalDate } from '../models/localDate';
+import { keyById } from '../utils/collections';
+import { getGameDetail, listGames } from './gameService';
+import { listGameSessions } from './live/liveQueryService';
+import { listPlayers } from './playerService';
+import { listTeams } from './teamService';
+
+// Shorter than an off-season, so that last season's team is never preselected among several.
+const RECENT_GAME_AGE_MS = 45 * 24 * 60 * 60 * 1000;
+
+/** Resolves to `{ players, teams }`, the form's choices. Each team has its `roster`. */
+export async function getGameFormOptions(context) {
+  const players = await listPlayers(context);
+  const playersById = keyById(players);
+  const addRoster = (team) => ({ ...team, roster: team.playerIds.map((id) => playersById[id]).filter(Boolean) });
+  return { players, teams: (await listTeams(context)).map(addRoster) };
+}
+
+const findPreselected = (records, id) =>
+  records.length === 1 ? records[0] : (records.find((record) => record.id === id) ?? null);
+
+async function createNewValues(context, { players, teams }, { mode, teamId, playerId }) {
+  const nowMs = context.device.getTime();
+  const [recentGame] = (await listGames(context, mode))
+    .filter((game) => game.status === 'saved' && nowMs - game.createdAt < RECENT_GAME_AGE_MS)
+    .sort((left, right) => right.createdAt - left.createdAt);
+
+  const values = createFormValues({ game: { mode, teamId: teamId ?? null, date: toLocalDate(nowMs) } });
+  if (mode === 'coach') return selectTeam(values, findPreselected(teams, teamId ?? recentGame?.teamId));
+  const player = findPreselected(players, playerId ?? recentGame?.playerIds[0]);
+  return player ? selectPlayer(values, player, teams) : values;
+}
+
+function createValuesFromTemplate({ game, team, lines, playersById }, date) {
+  return createFormValues({
+    game: { mode: game.mode, teamId: team && !team.deleted ? team.id : null, format: game.format, date },
+    lines: lines.filter((line) => !playersById[line.playerId]?.deleted).map(createFormLine),
+  });
+}
+
+/**
+ * Resolves to `{ values, options, team, playersById, lockedPlayerIds, openSessionId }`, or to null for a missing game.
+ * `params` hold the `gameId` to edit, a `templateGameId` whose team, players and format are copied, or the `mode` of
+ * a new game with an optional `teamId` and `playerId`. `team` and `playersById` are those that the stored game
+ * references, which may have been deleted.
+ */
+export async function getGameFormSource(context, params) {
+  const options = await getGameFormOptions(context);
+  const defaults = { options, team: null, playersById: {}, lockedPlayerIds: [], openSessionId: null };
+  const { gameId, templateGameId } = params;
+  if (!gameId && !templateGameId) return { ...defaults, values: await createNewValues(context, options, params) };
+
+  const detail = await getGameDetail(context, gameId ?? templateGameId);
+  if (!detail) return null;
+  if (!gameId) return { ...defaults, values: createValuesFromTemplate(detail, toLocalDate(context.device.getTime())) };
+
+  const sessions = await listGameSessions(context, gameId);
+  return {
+    values: createFormValues(detail),
+    options,
+    team: detail.team,
+    playersById: detail.playersById,
+    lockedPlayerIds: listLockedPlayerIds(sessions),
+    openSessionId: sessions.findLast((session) => !isApplied(session))?.id ?? null,
+  };
+}
