@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { GameReportButtons } from '../../components/reports/GameReportButtons';
 import { Button, IconButton } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
@@ -29,20 +30,7 @@ function GameDetailBody({ detail, actions }) {
           action={<Button label="Finish" accessibleName="Finish draft" onPress={actions.openEditor} />}
         />
       )}
-      {game.excludedFromStats && (
-        <Notice
-          tone="neutral"
-          message="This game is left out of Stats."
-          action={
-            <Button
-              variant="secondary"
-              label="Include"
-              accessibleName="Include in Stats"
-              onPress={actions.includeInStats}
-            />
-          }
-        />
-      )}
+      {game.status === 'saved' && <GameReportButtons gameId={game.id} />}
       <PeriodScorePanel detail={detail} />
       <SegmentedTabs label="Game sections" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => actions.openEditor('players')} />}
@@ -60,7 +48,7 @@ export function GameDetail({ gameId, onBack }) {
   const headerButtons = (
     <>
       {detail && <IconButton icon="edit" label="Edit" onPress={actions.openEditor} />}
-      {(detail || detailQuery.error) && <IconButton icon="menu" label="More actions" onPress={actions.openMenu} />}
+      {(detail || detailQuery.error) && <IconButton icon="menu" label="Game options" onPress={actions.openMenu} />}
     </>
   );
 

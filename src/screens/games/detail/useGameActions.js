@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../../context/DialogContext';
 import { useServiceContext } from '../../../context/ServiceContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { deleteGame, saveGame } from '../../../services/gameService';
+import { deleteGame } from '../../../services/gameService';
 
 const DELETE_PROMPT = {
   title: 'Delete this game?',
@@ -18,7 +18,6 @@ export function useGameActions({ gameId, detail, onDeleted }) {
   const context = useServiceContext();
   const { requestConfirmation, showMenu } = useDialogs();
 
-  const [includeInStats] = useAsyncAction(() => saveGame(context, { id: gameId, excludedFromStats: false }));
   const [confirmDeletion] = useAsyncAction(async () => {
     if (!(await requestConfirmation(DELETE_PROMPT))) return;
     await deleteGame(context, gameId);
@@ -32,11 +31,10 @@ export function useGameActions({ gameId, detail, onDeleted }) {
       description: 'Same team, players and format',
       onSelect: () => navigation.navigate('GameForm', { templateGameId: gameId }),
     },
-    { icon: 'delete', label: 'Delete', isDestructive: true, onSelect: confirmDeletion },
+    { icon: 'delete', label: 'Delete game', isDestructive: true, onSelect: confirmDeletion },
   ];
   return {
-    includeInStats,
     openEditor: (section) => navigation.navigate('GameForm', { gameId, section }),
-    openMenu: () => showMenu({ title: 'This game', items: menuItems }),
+    openMenu: () => showMenu({ title: 'Game options', items: menuItems }),
   };
 }
