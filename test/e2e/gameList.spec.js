@@ -83,7 +83,8 @@ test('Game detail: Delete says what goes, and removes the game from the list', a
   await pressDialogButton(page, 'Delete game');
   await expect(page.getByRole('dialog')).toContainText('stat lines, events, notes and live history');
   await pressDialogButton(page, 'Delete');
-  await expect(getVisibleText(page, 'No games yet – add your first game.')).toBeVisible();
+  await expect(getButton(page, 'New Game')).toBeVisible();
+  await expect(getButton(page, /^Northgate/)).toBeHidden();
 });
 
 test('Game detail: "New game like this" starts a form with the same players', async ({ page }) => {
