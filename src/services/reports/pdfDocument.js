@@ -10,6 +10,8 @@ const PAGE_LAYOUTS = {
   landscape: { width: 792, height: 612, margin: 36 },
 };
 
+const LONG_TITLE_LENGTH = 60;
+
 const BRAND = markup`<div class="brand muted">
   <svg viewBox="0 0 24 24">
     <circle cx="12" cy="12" r="10" fill="none" stroke="#2563eb" stroke-width="3.5"></circle>
@@ -27,9 +29,10 @@ export async function readImageDataUri({ device: { files } }, imageName) {
 
 /** Renders a document's title block. `imageUri` comes from readImageDataUri. */
 export function renderPageHeader({ eyebrow, title, subtitle, imageUri }) {
+  const heading = title.length > LONG_TITLE_LENGTH ? markup`<h1 class="long">${title}</h1>` : markup`<h1>${title}</h1>`;
   return markup`<header class="page-header">
     ${imageUri && markup`<img src="${imageUri}" alt="">`}
-    <div class="titles"><p class="eyebrow">${eyebrow}</p><h1>${title}</h1><p class="muted">${subtitle}</p></div>
+    <div class="titles"><p class="eyebrow">${eyebrow}</p>${heading}<p class="muted">${subtitle}</p></div>
     ${BRAND}
   </header>`;
 }

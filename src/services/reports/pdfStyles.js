@@ -10,6 +10,7 @@ body { color: var(--text); font: 9pt/1.3 ${FONT_FAMILY.regular}, sans-serif; fon
 h1, h2, h3, p, th, td { overflow-wrap: anywhere; text-rendering: geometricPrecision; word-spacing: 0.08em; }
 h1, h2, h3, th, strong, .eyebrow, .total { font-family: ${FONT_FAMILY.bold}, sans-serif; }
 h1 { font-size: 20pt; line-height: 1.12; }
+h1.long { font-size: 15pt; }
 h2 { padding: 13pt 0 3pt; font-size: 11.5pt; break-after: avoid; }
 h3 { font-size: 9pt; break-after: avoid; }
 svg { display: block; width: 100%; }

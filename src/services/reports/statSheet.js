@@ -45,11 +45,11 @@ function renderLeaders(stats) {
 const getMainRole = ({ player, totals }) => (totals.roles.length === 1 ? totals.roles[0] : getDefaultRole(player));
 
 /** Lists the tables of `buildTables(stats)`. A goalkeeper's own sheet starts with goalkeeping. */
-function listRoleSections(stats, buildTables, { rowHeading, titleSuffix = '' }) {
+function listRoleSections(stats, buildTables, { rowHeading, titleSuffix = '', labelsByKey = new Map() }) {
   const { field, goalkeepers } = buildTables(stats);
   const sections = [
-    { table: field, rowHeading, title: `Field${titleSuffix}` },
-    { table: goalkeepers, rowHeading, title: `Goalkeeping${titleSuffix}` },
+    { table: relabelRows(field, labelsByKey), rowHeading, title: `Field${titleSuffix}` },
+    { table: relabelRows(goalkeepers, labelsByKey), rowHeading, title: `Goalkeeping${titleSuffix}` },
   ].filter((section) => section.table);
   return stats.player && getMainRole(stats) === 'goalkeeper' ? sections.reverse() : sections;
 }
@@ -57,19 +57,17 @@ function listRoleSections(stats, buildTables, { rowHeading, titleSuffix = '' }) 
 /** The first tables: a player's seasons, or every player's totals. */
 function listTotalSections(stats) {
   if (stats.player) return listRoleSections(stats, buildCareer, { rowHeading: 'Season' });
-  const namesById = new Map(Object.values(stats.playersById).map((player) => [player.id, formatReportName(player)]));
-  return listRoleSections(stats, buildStatSheet, { rowHeading: 'Player' }).map((section) => ({
-    ...section,
-    table: relabelRows(section.table, namesById),
-  }));
+  const labelsByKey = new Map(Object.values(stats.playersById).map((player) => [player.id, formatReportName(player)]));
+  return listRoleSections(stats, buildStatSheet, { rowHeading: 'Player', labelsByKey });
 }
 
 /** A team's many seasons are listed by season, since their games would fill dozens of pages. */
 function listHistorySections(stats) {
   const hasSeveralSeasons = new Set(stats.entries.map((entry) => entry.game.season)).size > 1;
-  return hasSeveralSeasons && !stats.player
-    ? listRoleSections(stats, buildCareer, { rowHeading: 'Season', titleSuffix: ' by season' })
-    : listRoleSections(stats, buildGameLog, { rowHeading: 'Game', titleSuffix: ' by game' });
+  if (stats.player || !hasSeveralSeasons)
+    return listRoleSections(stats, buildGameLog, { rowHeading: 'Game', titleSuffix: ' by game' });
+  const labelsByKey = new Map([['total', 'Total']]);
+  return listRoleSections(stats, buildCareer, { rowHeading: 'Season', titleSuffix: ' by season', labelsByKey });
 }
 
 function listSheetHighlights({ player, totals }) {
