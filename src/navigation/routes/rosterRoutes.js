@@ -3,6 +3,7 @@ export const ROSTER_ROUTES = {
   PlayerDetail: () => require('../../screens/players/PlayerDetailScreen').PlayerDetailScreen,
   PlayerForm: () => require('../../screens/players/PlayerFormScreen').PlayerFormScreen,
   PlayerList: () => require('../../screens/players/PlayerListScreen').PlayerListScreen,
+  RosterImport: () => require('../../screens/teams/RosterImportScreen').RosterImportScreen,
   TeamDetail: () => require('../../screens/teams/TeamDetailScreen').TeamDetailScreen,
   TeamForm: () => require('../../screens/teams/TeamFormScreen').TeamFormScreen,
   TeamList: () => require('../../screens/teams/TeamListScreen').TeamListScreen,
