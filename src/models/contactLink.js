@@ -16,14 +16,18 @@ export function createContactLink({ ownerType, ownerId, contactId, priority }) {
 export const compareContactLinks = (left, right) =>
   left.priority - right.priority || right.updatedAt - left.updatedAt || compareText(left.id, right.id);
 
+/** Numbers one owner's `orderedLinks` 0, 1, 2…, and returns only the links whose priority changed. */
+export const assignPriorities = (orderedLinks) =>
+  orderedLinks.flatMap((link, priority) => (link.priority === priority ? [] : [{ ...link, priority }]));
+
 /**
- * Numbers each owner's links 0, 1, 2… in their current order, which leaves exactly one primary per owner. `links` must
- * hold all the links of every owner in it. Returns only the links whose priority changed.
+ * Numbers each owner's links in their current order, which leaves exactly one primary per owner. `links` must hold all
+ * the links of every owner in it. Returns only the links whose priority changed.
  */
 export function renumberContactLinks(links) {
   return [...groupBy(links, getOwnerKey).values()].flatMap((ownerLinks) =>
-    ownerLinks
-      .sort(compareContactLinks)
-      .flatMap((link, priority) => (link.priority === priority ? [] : [{ ...link, priority }])),
+    assignPriorities(ownerLinks.sort(compareContactLinks)),
   );
 }
+
+export const formatPriority = (priority) => (priority === PRIMARY_PRIORITY ? 'Primary' : `Secondary ${priority}`);

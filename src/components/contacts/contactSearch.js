@@ -1,0 +1,8 @@
+import { getContactSearchText } from '../../models/contact';
+
+export const CONTACT_SEARCH = {
+  label: 'Search contacts',
+  placeholder: 'Name, player, team or number',
+  getText: getContactSearchText,
+  emptyState: { icon: 'search', title: 'No contacts match', message: 'Try a name, a player, a team or a number.' },
+};

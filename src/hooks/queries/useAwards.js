@@ -1,0 +1,10 @@
+import { getAwardDetail, getOwnerAwards, listAwards } from '../../services/awardService';
+import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
+
+export const useAwards = () => useStoreQuery('awards', listAwards);
+
+export const useOwnerAwards = (ownerRef) => useStoreQuery('ownerAwards', getOwnerAwards, ownerRef);
+
+export const useAwardDetail = (awardId) => useStoreQuery('awardDetail', getAwardDetail, awardId);
+
+export const useAwardSnapshot = (awardId) => useSnapshotQuery('awardDetail', getAwardDetail, awardId);

@@ -1,0 +1,61 @@
+import { AwardImagesField } from '../../components/awards/AwardImagesField';
+import { QueryBoundary } from '../../components/layout/QueryBoundary';
+import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { OwnerFields } from '../../components/owners/OwnerFields';
+import { Button } from '../../components/ui/Button';
+import { DateField } from '../../components/ui/DateField';
+import { Notice } from '../../components/ui/Notice';
+import { Panel } from '../../components/ui/Panel';
+import { TextField } from '../../components/ui/TextField';
+import { useServiceContext } from '../../context/ServiceContext';
+import { useAwardSnapshot } from '../../hooks/queries/useAwards';
+import { useForm } from '../../hooks/useForm';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRecordId } from '../../hooks/useRecordId';
+import { awardInputSchema } from '../../models/schemas/awardSchema';
+import { createAwardDefaults, saveAward } from '../../services/awardService';
+
+function AwardForm({ award, owner, ownerRef }) {
+  const context = useServiceContext();
+  const id = useRecordId(award?.id);
+  const form = useForm(awardInputSchema, award ?? { ...createAwardDefaults(context), ...ownerRef });
+  const [submitForm, isSaving] = useFormSubmit({
+    form,
+    saveChanges: () => saveAward(context, { id, ...(award ? form.changes : form.values) }),
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        <Panel>
+          <TextField
+            label="Title"
+            placeholder="Player of the Week, league title…"
+            autoCapitalize="words"
+            {...form.getFieldProps('title')}
+          />
+          <DateField label="Date" {...form.getFieldProps('date')} />
+          <OwnerFields label="Awarded to" form={form} storedOwner={owner} />
+          <TextField label="Notes" multiline {...form.getFieldProps('notes')} />
+        </Panel>
+        <AwardImagesField {...form.getFieldProps('imageUris')} />
+      </ScrollBody>
+      <ScreenFooter>
+        {form.submitError && <Notice tone="warning" message={`Not saved. ${form.submitError}`} />}
+        <Button label="Save" isBusy={isSaving} onPress={submitForm} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** `ownerRef` preselects the player or team of a new award. */
+export function AwardFormScreen({ navigation, route }) {
+  const { awardId, ownerRef } = route.params ?? {};
+  const awardQuery = useAwardSnapshot(awardId);
+  return (
+    <ScreenFrame title={awardId ? 'Edit Award' : 'New Award'} onBack={navigation.goBack}>
+      <QueryBoundary query={awardQuery}>{(detail) => <AwardForm {...detail} ownerRef={ownerRef} />}</QueryBoundary>
+    </ScreenFrame>
+  );
+}
