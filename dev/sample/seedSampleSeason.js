@@ -5,6 +5,8 @@ import { saveTeam } from '../../src/services/teamService';
 import { getSampleDate } from './getSampleDate';
 import { FOLLOWED_PLAYER, HAWKS, HAWKS_ROSTER, STORM, STORM_ROSTER } from './sampleRosters';
 import { FOLLOWED_PLAYER_SCHEDULE, HAWKS_SCHEDULE, STORM_SCHEDULE } from './sampleSchedules';
+import { seedSampleAwards } from './seedSampleAwards';
+import { seedSampleContacts } from './seedSampleContacts';
 import { seedSampleGame } from './seedSampleGame';
 
 const DAYS_PER_YEAR = 365;
@@ -70,4 +72,6 @@ export async function seedSampleSeason(context) {
   await seedFollowedPlayer(context);
   await seedTeamSeason(context, { team: STORM, roster: STORM_ROSTER, schedule: STORM_SCHEDULE });
   await seedTeamSeason(context, { team: HAWKS, roster: HAWKS_ROSTER, schedule: HAWKS_SCHEDULE });
+  await seedSampleContacts(context);
+  await seedSampleAwards(context);
 }
