@@ -14,7 +14,7 @@ export function AddContactButton({ owner, linkedContacts }) {
   const navigation = useNavigation();
   const { showDialog, showMenu } = useDialogs();
   const ownerRef = { ownerType: owner.ownerType, ownerId: owner.ownerId };
-  const [importContact, isImporting] = useContactImport(ownerRef);
+  const importContact = useContactImport(ownerRef);
 
   async function linkExistingContact(contacts) {
     const contactId = await showDialog(ContactPickerDialog, { title: `Link to ${owner.name}`, contacts });
@@ -44,7 +44,7 @@ export function AddContactButton({ owner, linkedContacts }) {
       icon="add"
       label="Add"
       accessibleName="Add contact"
-      isBusy={isImporting}
+
       onPress={openMenu}
     />
   );

@@ -13,15 +13,15 @@ const ACCESS_PROMPTS = {
 };
 
 /**
- * Returns `[importContact, isImporting]`. `importContact()` opens the address book and then the review form, which
- * also links the contact to `ownerRef` if it is given.
+ * Returns `importContact()`, which opens the address book and then the review form. If `ownerRef` is given, saving the
+ * form also links the contact to it.
  */
 export function useContactImport(ownerRef) {
   const context = useServiceContext();
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
 
-  return useAsyncAction(async () => {
+  const [importContact] = useAsyncAction(async () => {
     const { status, deviceContact, contactId } = await pickDeviceContact(context);
     if (status === 'cancelled') return;
     if (status === 'picked') {
@@ -36,4 +36,5 @@ export function useContactImport(ownerRef) {
       ],
     });
   });
+  return importContact;
 }

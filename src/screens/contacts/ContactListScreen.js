@@ -23,7 +23,7 @@ const DETAIL = {
 
 export function ContactListScreen({ navigation }) {
   const contactsQuery = useContacts();
-  const [importContact, isImporting] = useContactImport();
+  const importContact = useContactImport();
 
   const renderHeader = (contacts) => (
     <HeroCard
@@ -37,7 +37,7 @@ export function ContactListScreen({ navigation }) {
           label="Import"
           accessibleName="Import from address book"
           icon="import"
-          isBusy={isImporting}
+
           onPress={importContact}
         />
       </Columns>
