@@ -1,8 +1,8 @@
 import { formatScore, getGameFormat, getOpponentLabel } from '../../models/game';
-import { computeScoreByPeriod } from '../../models/gameEvent';
+import { computeRunningScores } from '../../models/gameEvent';
 import { formatDuration, formatGameTime } from '../../models/gameFormat';
+import { formatJerseyAndName } from '../../models/player';
 import { getTeamLabel } from '../../models/team';
-import { formatReportName } from './reportedPlayers';
 
 const MAX_TEAM_LABEL_LENGTH = 22;
 
@@ -27,21 +27,13 @@ function buildEventTable(detail, events, textsByHeading) {
   };
 }
 
-const formatEventPlayer = ({ playersById }, playerId) => (playerId ? formatReportName(playersById[playerId]) : '');
-
-function listRunningScores(goals) {
-  const score = { ourScore: 0, theirScore: 0 };
-  return goals.map((goal) => {
-    score[goal.side === 'us' ? 'ourScore' : 'theirScore'] += 1;
-    return formatScore(score);
-  });
-}
+const formatEventPlayer = ({ playersById }, playerId) => (playerId ? formatJerseyAndName(playersById[playerId]) : '');
 
 /** The running score is shown only when the goal events account for the game's score. */
 export function buildScoringTable(detail) {
   const goals = detail.events.filter((event) => event.type === 'goal');
   return buildEventTable(detail, goals, {
-    Score: computeScoreByPeriod(detail.game, goals) ? listRunningScores(goals) : [],
+    Score: [...computeRunningScores(detail.game, goals).values()].map(formatScore),
     Goal: goals.map((goal) => formatEventPlayer(detail, goal.playerId)),
     Assist: goals.map((goal) => formatEventPlayer(detail, goal.assistPlayerId)),
     Detail: goals.map((goal) => goal.detail),

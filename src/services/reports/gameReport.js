@@ -1,8 +1,9 @@
 import { buildBoxScore, buildPeriodTable } from '../../models/boxScore';
 import { computeTotals } from '../../models/figures';
-import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
+import { formatScore, getOpponentLabel, hasScore, sortLinesByJersey } from '../../models/game';
 import { computeScoreByPeriod } from '../../models/gameEvent';
 import { formatLongDate } from '../../models/localDate';
+import { formatJerseyAndName, formatPlayerLabel } from '../../models/player';
 import { getTeamLabel } from '../../models/team';
 import { joinParts } from '../../utils/text';
 import { buildInfractionTable, buildScoringTable } from './gameEventTables';
@@ -11,7 +12,6 @@ import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
 import { listHighlights, renderHighlights } from './pdfHighlights';
 import { relabelRows, renderTable } from './pdfTable';
 import { formatGameFileTitle, formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
-import { compareRowsByJersey, formatReportName } from './reportedPlayers';
 
 const GAME_REPORT_STYLES = markup`
 .scoreboard { display: flex; align-items: center; gap: 12pt; padding-top: 8pt; }
@@ -22,6 +22,10 @@ const GAME_REPORT_STYLES = markup`
 `;
 
 const hasNotes = (record) => record.notes.trim() !== '';
+
+/** A page has room for first names, which screens omit. */
+const formatLineName = ({ playerId }, playersById) =>
+  playerId ? formatJerseyAndName(playersById[playerId]) : formatPlayerLabel(null);
 
 function renderScoreboard({ game, team, events }) {
   const tally = computeScoreByPeriod(game, events);
@@ -37,12 +41,10 @@ function renderScoreboard({ game, team, events }) {
 
 function renderBoxScore(detail) {
   const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
-  const namesByLineId = new Map(
-    detail.lines.map((line) => [line.id, formatReportName(detail.playersById[line.playerId])]),
-  );
+  const namesByLineId = new Map(detail.lines.map((line) => [line.id, formatLineName(line, detail.playersById)]));
   const renderPlayerTable = (table, title) =>
     renderTable(relabelRows(table, namesByLineId), { title, rowHeading: 'Player', hasLegend: true });
-  const absentNames = absentPlayers.map(formatReportName).join(', ');
+  const absentNames = absentPlayers.map(formatJerseyAndName).join(', ');
   return [
     renderPlayerTable(field, 'Field'),
     renderPlayerTable(goalkeepers, 'Goalkeepers'),
@@ -50,18 +52,13 @@ function renderBoxScore(detail) {
   ];
 }
 
-function listLineNotes(lines, playersById) {
-  return lines
-    .filter(hasNotes)
-    .map((line) => ({ player: playersById[line.playerId], text: line.notes }))
-    .sort(compareRowsByJersey)
-    .map(({ player, text }) => ({ heading: formatReportName(player), text }));
-}
-
 function renderNotes({ game, lines, playersById }, { includeGameNotes, includeLineNotes }) {
   const notes = [];
   if (includeGameNotes && hasNotes(game)) notes.push({ heading: 'Game', text: game.notes });
-  if (includeLineNotes) notes.push(...listLineNotes(lines, playersById));
+  if (includeLineNotes) {
+    for (const line of sortLinesByJersey(lines, playersById).filter(hasNotes))
+      notes.push({ heading: formatLineName(line, playersById), text: line.notes });
+  }
   return notes.map(
     ({ heading, text }, index) => markup`<div class="unsplit">
       ${index === 0 && markup`<h2>Notes</h2>`}

@@ -2,12 +2,11 @@ import { computeTotals, FIGURES } from '../../models/figures';
 import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
 import { computeScoreByPeriod } from '../../models/gameEvent';
 import { formatLongDate } from '../../models/localDate';
-import { comparePlayersByJersey, formatPlayerLabel } from '../../models/player';
+import { comparePlayersByJersey, formatJerseyAndName, formatPlayerLabel } from '../../models/player';
 import { hasAnyCounter } from '../../models/statLine';
 import { getTeamLabel } from '../../models/team';
 import { joinParts } from '../../utils/text';
 import { formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
-import { formatReportName } from './reportedPlayers';
 import { describeTotals, joinParagraphs } from './summaryText';
 
 const CREDITED_STAT_KEYS = ['goals', 'assists', 'saves'];
@@ -52,7 +51,7 @@ function describeTeamTotals(totals) {
 function listStatParagraphs(detail) {
   const totals = computeTotals(detail.lines);
   if (!hasAnyCounter(totals)) return [];
-  if (detail.athlete) return [[formatReportName(detail.athlete), ...describeTotals(totals)]];
+  if (detail.athlete) return [[formatJerseyAndName(detail.athlete), ...describeTotals(totals)]];
   return [CREDITED_STAT_KEYS.map((key) => describeContributors(detail, key)), describeTeamTotals(totals)];
 }
 

@@ -1,13 +1,12 @@
 import { ValidationError } from '../../models/errors';
 import { computeTotals, FIGURES, findKeptGameIds } from '../../models/figures';
-import { isGamePlayed } from '../../models/game';
+import { isGamePlayed, sortLinesByJersey } from '../../models/game';
 import { sumInfractions } from '../../models/gameEvent';
 import { formatFullName } from '../../models/player';
 import { hasAnyCounter } from '../../models/statLine';
 import { groupBy } from '../../utils/collections';
 import { shareTextFile } from '../exportFiles';
 import { formatGameFileTitle, loadReportedGame } from './reportedGame';
-import { compareRowsByJersey } from './reportedPlayers';
 
 /** The fields after Jersey. One whose value is null was not kept in the game, and is omitted. */
 const STAT_FIELDS = [
@@ -24,7 +23,7 @@ const STAT_FIELDS = [
 
 function listPlayerRows({ game, lines, events, playersById }) {
   const keptGameIds = findKeptGameIds(lines);
-  return lines
+  return sortLinesByJersey(lines, playersById)
     .filter((line) => line.playerId && (isGamePlayed(game, line) || hasAnyCounter(line)))
     .map((line) => ({
       player: playersById[line.playerId],
@@ -32,8 +31,7 @@ function listPlayerRows({ game, lines, events, playersById }) {
         ...computeTotals([line], keptGameIds),
         ...sumInfractions(events.filter((event) => event.playerId === line.playerId)),
       },
-    }))
-    .sort(compareRowsByJersey);
+    }));
 }
 
 function validateJerseys(players) {

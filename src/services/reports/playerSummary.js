@@ -1,8 +1,7 @@
-import { POSITION_LABELS } from '../../models/player';
+import { formatJerseyAndName, POSITION_LABELS } from '../../models/player';
 import { computeGroupTotals } from '../../models/season/seasonTotals';
 import { formatCount, joinParts } from '../../utils/text';
 import { getDuplicateWarning, loadReportedStats } from './reportedStats';
-import { formatReportName } from './reportedPlayers';
 import { describeTotals, joinParagraphs } from './summaryText';
 
 const describeGames = (label, totals) => [
@@ -17,7 +16,7 @@ export async function sharePlayerSummary(context, filter) {
   const seasons = computeGroupTotals(entries, keptGameIds, (entry) => entry.game.season);
   const latestSeason = seasons.find(({ key }) => key === entries.at(-1).game.season);
   const summary = joinParagraphs([
-    [joinParts(formatReportName(player), POSITION_LABELS[player.position], team?.name)],
+    [joinParts(formatJerseyAndName(player), POSITION_LABELS[player.position], team?.name)],
     describeGames(latestSeason.key, latestSeason.totals),
     seasons.length > 1 ? describeGames('Career', totals) : [],
     [getDuplicateWarning(stats)],

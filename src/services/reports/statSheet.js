@@ -1,6 +1,6 @@
 import { formatWinLossRecord } from '../../models/game';
 import { formatLongDate } from '../../models/localDate';
-import { formatJerseyAndPosition, getDefaultRole } from '../../models/player';
+import { formatJerseyAndName, formatJerseyAndPosition, getDefaultRole } from '../../models/player';
 import { buildPlayerLeaders } from '../../models/season/leaders';
 import { describeStats } from '../../models/season/seasonLabels';
 import { buildCareer, buildGameLog, buildStatSheet } from '../../models/season/seasonTables';
@@ -10,7 +10,6 @@ import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
 import { listHighlights, renderHighlights } from './pdfHighlights';
 import { relabelRows, renderTable } from './pdfTable';
 import { formatStatsFileTitle, getDuplicateWarning, loadReportedStats } from './reportedStats';
-import { formatReportName } from './reportedPlayers';
 
 const MAX_PORTRAIT_COLUMN_COUNT = 19;
 const TABLE_SIZES = { portrait: {}, landscape: { widthPt: 720, blockLineCount: 22 } };
@@ -57,7 +56,9 @@ function listRoleSections(stats, buildTables, { rowHeading, titleSuffix = '', la
 /** The first tables: a player's seasons, or every player's totals. */
 function listTotalSections(stats) {
   if (stats.player) return listRoleSections(stats, buildCareer, { rowHeading: 'Season' });
-  const labelsByKey = new Map(Object.values(stats.playersById).map((player) => [player.id, formatReportName(player)]));
+  const labelsByKey = new Map(
+    Object.values(stats.playersById).map((player) => [player.id, formatJerseyAndName(player)]),
+  );
   return listRoleSections(stats, buildStatSheet, { rowHeading: 'Player', labelsByKey });
 }
 

@@ -1,12 +1,11 @@
 import { FIGURES } from '../../models/figures';
-import { hasScore, NO_SCORE_LABEL, RESULT_LABELS } from '../../models/game';
+import { hasScore, NO_SCORE_LABEL, RESULT_LABELS, sortLinesByJersey } from '../../models/game';
 import { formatFullName, formatJersey, formatPlayerLabel } from '../../models/player';
 import { splitEntryByPlayer } from '../../models/season/gameEntries';
 import { computePlayerTotals, computeSeasonTotals } from '../../models/season/seasonTotals';
 import { ROLE_LABELS } from '../../models/stats';
 import { shareTextFile } from '../exportFiles';
 import { BYTE_ORDER_MARK, formatCsvRow } from './csv';
-import { compareRowsByJersey } from './reportedPlayers';
 import { formatStatsFileTitle, loadReportedStats } from './reportedStats';
 
 const GAMES_PER_BATCH = 20;
@@ -72,16 +71,14 @@ function listLineRows({ filter, keptGameIds, playersById, teamsById }, entry) {
   const gameFields = readColumns(GAME_COLUMNS, { game: entry.game, team: teamsById[entry.game.teamId] });
   const playerEntries = filter.playerId ? [entry] : splitEntryByPlayer(entry);
   if (playerEntries.length === 0) return [gameFields.concat(LINE_HEADINGS.map(() => null))];
-  return playerEntries
-    .map((playerEntry) => ({ playerEntry, player: playersById[playerEntry.playerId] }))
-    .sort(compareRowsByJersey)
-    .map(({ playerEntry, player }) =>
-      gameFields.concat(
-        readColumns(PLAYER_COLUMNS, player),
-        ROLE_LABELS[playerEntry.lines[0]?.role] ?? null,
-        readStatColumns(player, computeSeasonTotals([playerEntry], keptGameIds)),
-      ),
+  return sortLinesByJersey(playerEntries, playersById).map((playerEntry) => {
+    const player = playersById[playerEntry.playerId];
+    return gameFields.concat(
+      readColumns(PLAYER_COLUMNS, player),
+      ROLE_LABELS[playerEntry.lines[0]?.role] ?? null,
+      readStatColumns(player, computeSeasonTotals([playerEntry], keptGameIds)),
     );
+  });
 }
 
 function shareCsv(context, title, formattedRows) {
@@ -103,10 +100,11 @@ export async function shareLinesCsv(context, filter) {
 /** Shares one row per player within `filter`, followed by their total. */
 export async function shareTotalsCsv(context, filter) {
   const stats = await loadReportedStats(context, filter);
-  const rows = computePlayerTotals(stats)
-    .map(({ key, totals }) => ({ totals, player: stats.playersById[key] }))
-    .sort(compareRowsByJersey)
-    .map(({ player, totals }) => [...readColumns(PLAYER_COLUMNS, player), ...readStatColumns(player, totals)]);
+  const playerTotals = computePlayerTotals(stats).map(({ key, totals }) => ({ playerId: key, totals }));
+  const rows = sortLinesByJersey(playerTotals, stats.playersById).map(({ playerId, totals }) => {
+    const player = stats.playersById[playerId];
+    return [...readColumns(PLAYER_COLUMNS, player), ...readStatColumns(player, totals)];
+  });
   if (rows.length !== 1) rows.push([null, 'Total', ...readColumns(STAT_COLUMNS, stats.totals)]);
   const headings = [...Object.keys(PLAYER_COLUMNS), ...Object.keys(STAT_COLUMNS)];
   await shareCsv(context, formatStatsFileTitle('Totals', stats), [headings, ...rows].map(formatCsvRow));
