@@ -1,6 +1,6 @@
 import { createContactLink } from '../models/contactLink';
 import { ValidationError } from '../models/errors';
-import { compareGamesNewestFirst, computeWinLossRecord } from '../models/game';
+import { compareGamesNewestFirst } from '../models/game';
 import { comparePlayersByJersey } from '../models/player';
 import { teamInputSchema, teamSchema } from '../models/schemas/teamSchema';
 import { compareTeams, TEAM_DEFAULTS } from '../models/team';
@@ -19,14 +19,10 @@ export async function listTeams({ store }) {
     .sort(compareTeams);
 }
 
-/** Lists the teams, each with its `playerCount` and `winLossRecord`. */
-export async function listTeamSummaries(context) {
-  const { players, games } = await context.store.readCollections(['players', 'games']);
-  return (await listTeams(context)).map((team) => ({
-    ...team,
-    playerCount: listRosterPlayers(players, team).length,
-    winLossRecord: computeWinLossRecord(games.listBy('teamId', team.id)),
-  }));
+/** Lists the teams, each with its `roster` of players. */
+export async function listTeamsWithRosters(context) {
+  const { players } = await context.store.readCollections(['players']);
+  return (await listTeams(context)).map((team) => ({ ...team, roster: listRosterPlayers(players, team) }));
 }
 
 /** Resolves to `{ team, roster }` with the roster in jersey order, or to null. */

@@ -1,4 +1,4 @@
-import { getTeamProfile, getTeamWithRoster, listTeams, listTeamSummaries } from '../../services/teamService';
+import { getTeamProfile, getTeamWithRoster, listTeams, listTeamsWithRosters } from '../../services/teamService';
 import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
 
 export const useTeams = () => useStoreQuery('teams', listTeams);
@@ -7,6 +7,6 @@ export const useTeamWithRoster = (teamId) => useStoreQuery('teamWithRoster', get
 
 export const useTeamSnapshot = (teamId) => useSnapshotQuery('teamWithRoster', getTeamWithRoster, teamId);
 
-export const useTeamSummaries = () => useStoreQuery('teamSummaries', listTeamSummaries);
+export const useTeamsWithRosters = () => useStoreQuery('teamsWithRosters', listTeamsWithRosters);
 
 export const useTeamProfile = (teamId) => useStoreQuery('teamProfile', getTeamProfile, teamId);

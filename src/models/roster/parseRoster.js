@@ -18,6 +18,7 @@ const PLAYERS_HEADING = /\b(players|athletes|roster|varsity|jv)\b/i;
 const SUMMARY_START = /^((grand |sub)?totals?\b|count\b|average\b|page \d|\d+ (players|athletes|rows|records)\b)/i;
 const DATE_START =
   /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+)?(\d{1,4}[/.-]\d{1,2}[/.-]\d|\d\d?\/\d\d?\s|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|march|april|june)\.? \d\d?\b.*[a-z]{3})/i;
+const JSON_OR_HTML = /[{}]|":|<\/?[a-z]+[ >]/;
 const HEADING_TEXT = /\b(lacrosse|lax)\b|:$|^\S+ \d{4}$/i;
 const TITLE_WORD =
   /\b(rosters?|varsity|jv|team|season|school|boys|girls|players|athletes|exported|generated|printed|updated|report|notes?|thanks)\b/i;
@@ -41,7 +42,7 @@ function namesPlayer({ sourceText, fields, hasHeader, isTitle }) {
   if (hasHeader) return !HEADING_TEXT.test(name);
   const isBareName = fields.jerseyText === '' && fields.position === null;
   const isHeading = TITLE_WORD.test(sourceText) || HEADING_TEXT.test(sourceText);
-  return !DATE_START.test(sourceText) && !(isBareName && isHeading);
+  return !DATE_START.test(sourceText) && !JSON_OR_HTML.test(sourceText) && !(isBareName && isHeading);
 }
 
 function getSkipReason(candidate, isInStaffSection) {

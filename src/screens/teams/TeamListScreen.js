@@ -8,10 +8,10 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { SearchField } from '../../components/ui/SearchField';
-import { useTeamSummaries } from '../../hooks/queries/useTeams';
+import { useTeamsWithRosters } from '../../hooks/queries/useTeams';
 import { useListSelection } from '../../hooks/useListSelection';
 import { getTeamSearchText } from '../../models/team';
-import { filterBySearch, formatCount } from '../../utils/text';
+import { filterBySearch } from '../../utils/text';
 import { TeamDetail } from './TeamDetailScreen';
 
 const NO_TEAMS = { icon: 'team', title: 'No teams yet', message: 'Add your team, then paste its roster in one go.' };
@@ -19,28 +19,21 @@ const NO_MATCHES = { icon: 'search', title: 'No teams match', message: 'Try a na
 const PLACEHOLDER = { icon: 'team', title: 'A team’s roster and games appear here' };
 
 function TeamListHero({ teams, children }) {
-  if (teams.length === 0) {
-    return (
-      <HeroCard eyebrow="Rosters and seasons" title="Start with your team">
-        {children}
-      </HeroCard>
-    );
-  }
-  const sumRecords = (field) => teams.reduce((sum, team) => sum + team.winLossRecord[field], 0);
   const figures = [
-    { label: 'Seasons', value: new Set(teams.map((team) => team.season)).size },
-    { label: 'Games', value: sumRecords('gameCount') },
-    { label: 'Wins', value: sumRecords('win') },
+    { label: 'Teams', value: teams.length },
+    { label: 'Seasons', value: new Set(teams.map((team) => team.season).filter(Boolean)).size },
+    { label: 'Players', value: new Set(teams.flatMap((team) => team.roster.map((player) => player.id))).size },
   ];
+  const heroProps = teams.length > 0 ? { title: 'Your teams', figures } : { title: 'Start with your team' };
   return (
-    <HeroCard eyebrow="Rosters and seasons" title={formatCount(teams.length, 'team')} figures={figures}>
+    <HeroCard eyebrow="Rosters and seasons" {...heroProps}>
       {children}
     </HeroCard>
   );
 }
 
 export function TeamListScreen({ navigation }) {
-  const teamsQuery = useTeamSummaries();
+  const teamsQuery = useTeamsWithRosters();
   const [searchText, setSearchText] = useState('');
   const matches = filterBySearch(teamsQuery.data ?? [], searchText, getTeamSearchText);
   const { selectedId, openItem } = useListSelection({ items: matches, routeName: 'TeamDetail', paramName: 'teamId' });

@@ -1,0 +1,23 @@
+import { useStats } from '../../hooks/queries/useStats';
+import { computeTotals, NO_VALUE } from '../../models/figures';
+import { computeWinLossRecord } from '../../models/game';
+import { listHeadlineFigures } from '../../models/season/headlineFigures';
+import { RecoveryPanel } from '../layout/RecoveryPanel';
+import { HeroCard } from '../ui/HeroCard';
+
+function listPlaceholderFigures(player) {
+  const totals = { ...computeTotals([]), record: computeWinLossRecord([]) };
+  return listHeadlineFigures({ player, totals }).map(({ label }) => ({ label, value: NO_VALUE }));
+}
+
+/** A HeroCard with the figures of `player` or `team`. They load after the card, because they need every stat line. */
+export function ProfileHero({ player, team, ...heroProps }) {
+  const { data, error, refetch } = useStats({ playerId: player?.id ?? null, teamId: team?.id ?? null });
+  const stats = error ? undefined : data;
+  return (
+    <>
+      <HeroCard figures={stats ? listHeadlineFigures(stats) : listPlaceholderFigures(player)} {...heroProps} />
+      {error && <RecoveryPanel error={error} onRetry={refetch} />}
+    </>
+  );
+}
