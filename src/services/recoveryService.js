@@ -6,7 +6,7 @@ export async function restorePreviousCopy({ store }, collectionName) {
     await store.restorePreviousCopy(collectionName);
   } catch (error) {
     if (error.code !== COLLECTION_UNREADABLE) throw error;
-    throw new ValidationError('The previous copy could not be read either. Start fresh, then import a backup.');
+    throw new ValidationError('The previous copy could not be read either.');
   }
 }
 

@@ -21,22 +21,32 @@ async function findUsedImageNames(store) {
   return collectImageNames((name) => collections[name].listAll());
 }
 
+// An image never changes under its name, so a shorter file was truncated, for example by a power loss.
+async function hasCompleteImage(files, { name, base64 }) {
+  const storedBase64 = await files.readBase64(getImagePath(name)).catch(() => '');
+  return storedBase64.length >= base64.length;
+}
+
 async function listImagesToAdd({ store, device }, backup) {
   const collections = await store.readCollections(IMAGE_COLLECTION_NAMES);
-  const storedNames = new Set(await device.files.listFiles(IMAGES_DIRECTORY));
   const mergedNames = collectImageNames((name) =>
     listMergedRecords(name, collections[name].listAll(), backup.collections[name]),
   );
   // The records that name a further file's images are in the first file, which may be imported later.
   const isNeeded = (imageName) => backup.fileNumber > 1 || mergedNames.has(imageName);
   const imagesByName = new Map(backup.images.map((image) => [image.name, image]));
-  return [...imagesByName.values()].filter(({ name }) => !storedNames.has(name) && isNeeded(name));
+  const images = [];
+  for (const image of imagesByName.values()) {
+    if (isNeeded(image.name) && !(await hasCompleteImage(device.files, image))) images.push(image);
+  }
+  return images;
 }
 
-// Written under a temporary name first, because a later import would skip a partial file under the real one.
+// Written under a temporary name first, so that a stop cannot leave a partial file that a record names.
 async function writeImage(files, { name, base64 }) {
   try {
     await files.writeBase64(getImagePath(TEMPORARY_IMAGE_NAME), base64);
+    if (await files.hasFile(getImagePath(name))) await files.deleteFile(getImagePath(name));
     await files.moveFile(getImagePath(TEMPORARY_IMAGE_NAME), getImagePath(name));
   } catch {
     throw new ValidationError(

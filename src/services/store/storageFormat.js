@@ -22,4 +22,6 @@ export const COLLECTIONS_DIRECTORY = 'collections';
 export const JOURNAL_DIRECTORY = 'journal';
 export const QUARANTINE_DIRECTORY = 'quarantine';
 
-export const isRecordList = (value) => Array.isArray(value) && value.every((record) => typeof record?.id === 'string');
+const isRecord = (value) => typeof value?.id === 'string' && typeof value.updatedAt === 'number';
+
+export const isRecordList = (value) => Array.isArray(value) && value.every(isRecord);
