@@ -14,6 +14,9 @@ import { listRecords } from './testContext';
 const loadEach = async (recordsPromise, loadRecord) =>
   Promise.all((await recordsPromise).map(({ id }) => loadRecord(id)));
 
+const listSavedGames = async (context) =>
+  (await listRecords(context, 'games')).filter((game) => game.status === 'saved');
+
 async function loadSession(context, sessionId) {
   await getLiveState(context, sessionId);
   await getLiveParticipants(context, sessionId);
@@ -29,7 +32,7 @@ async function loadStats(context) {
 export const SCREEN_LOADERS = {
   gameLists: (context) => Promise.all(['individual', 'coach'].map((mode) => listGames(context, mode))),
   gameDetails: (context) => loadEach(listRecords(context, 'games'), (id) => getGameDetail(context, id)),
-  gameSummaries: (context) => loadEach(listRecords(context, 'games'), (id) => shareGameSummary(context, id)),
+  gameSummaries: (context) => loadEach(listSavedGames(context), (id) => shareGameSummary(context, id)),
   liveSessions: (context) =>
     loadEach(listRecords(context, 'games'), (gameId) =>
       loadEach(listGameSessions(context, gameId), (id) => loadSession(context, id)),

@@ -44,23 +44,31 @@ async function listImagesToAdd({ store, device }, backup) {
 
 // Written under a temporary name first, so that a stop cannot leave a partial file that a record names.
 async function writeImage(files, { name, base64 }) {
+  const [temporaryPath, path] = [TEMPORARY_IMAGE_NAME, name].map(getImagePath);
+  await files.writeBase64(temporaryPath, base64);
+  if (await files.hasFile(path)) await files.deleteFile(path);
+  await files.moveFile(temporaryPath, path);
+}
+
+// Failures are ignored: the file may be missing already, and a leftover file must not fail a completed import.
+async function deleteUnusedImages({ store, device }, candidateNames) {
+  const usedNames = await findUsedImageNames(store);
+  const unusedNames = candidateNames.filter((name) => !usedNames.has(name));
+  await Promise.allSettled(unusedNames.map((name) => device.files.deleteFile(getImagePath(name))));
+}
+
+async function writeImages(context, images, advanceProgress) {
   try {
-    await files.writeBase64(getImagePath(TEMPORARY_IMAGE_NAME), base64);
-    if (await files.hasFile(getImagePath(name))) await files.deleteFile(getImagePath(name));
-    await files.moveFile(getImagePath(TEMPORARY_IMAGE_NAME), getImagePath(name));
+    for (const image of images) {
+      await writeImage(context.device.files, image);
+      await advanceProgress(1);
+    }
   } catch {
+    await deleteUnusedImages(context, [TEMPORARY_IMAGE_NAME, ...images.map((image) => image.name)]);
     throw new ValidationError(
       'The backup’s images could not be saved, so nothing was imported. Free up some storage, then try again.',
     );
   }
-}
-
-async function deleteUnusedImages({ store, device }, candidateNames) {
-  const usedNames = await findUsedImageNames(store);
-  const storedNames = await device.files.listFiles(IMAGES_DIRECTORY);
-  const unusedNames = storedNames.filter((name) => candidateNames.has(name) && !usedNames.has(name));
-  // A leftover file must not fail a completed import.
-  await Promise.allSettled(unusedNames.map((name) => device.files.deleteFile(getImagePath(name))));
 }
 
 function summarizeImport({ counts, gamesToReview }, backup, addedImages) {
@@ -85,29 +93,25 @@ export async function previewImport(context, backup) {
   return summarizeImport(plan, backup, await listImagesToAdd(context, backup));
 }
 
+function saveMerge(store, backup) {
+  return store.runTransaction(COLLECTION_NAMES, (transaction) => {
+    const plan = planMerge(transaction, backup);
+    for (const name of COLLECTION_NAMES) {
+      for (const record of plan.changedRecords[name]) transaction[name].importRecord(record);
+    }
+    return plan;
+  });
+}
+
 /** Writes the images of `backup`, then merges its records in one save. Resolves to a summary like previewImport's. */
 export async function importBackup(context, backup, { onProgress } = {}) {
-  const { store, device } = context;
-  const previousImageNames = await findUsedImageNames(store);
+  const previousImageNames = await findUsedImageNames(context.store);
   const images = await listImagesToAdd(context, backup);
   const advanceProgress = createProgressCounter(images.length + 1, onProgress);
 
-  try {
-    for (const image of images) {
-      await writeImage(device.files, image);
-      await advanceProgress(1);
-    }
-    const plan = await store.runTransaction(COLLECTION_NAMES, (transaction) => {
-      const mergePlan = planMerge(transaction, backup);
-      for (const name of COLLECTION_NAMES) {
-        for (const record of mergePlan.changedRecords[name]) transaction[name].importRecord(record);
-      }
-      return mergePlan;
-    });
-    await advanceProgress(1);
-    return summarizeImport(plan, backup, images);
-  } finally {
-    const addedImageNames = images.map((image) => image.name);
-    await deleteUnusedImages(context, new Set([...previousImageNames, ...addedImageNames, TEMPORARY_IMAGE_NAME]));
-  }
+  await writeImages(context, images, advanceProgress);
+  const plan = await saveMerge(context.store, backup);
+  await deleteUnusedImages(context, [...previousImageNames]);
+  await advanceProgress(1);
+  return summarizeImport(plan, backup, images);
 }
