@@ -2,7 +2,7 @@ import { IMAGE_COLLECTION_NAMES } from '../../models/backup/backupFormat';
 import { buildMergePlan, listMergedRecords } from '../../models/backup/mergePlan';
 import { mapCollections } from '../../models/backup/recordMaps';
 import { ValidationError } from '../../models/errors';
-import { getImagePath, IMAGES_DIRECTORY, listImageNames } from '../imageFiles';
+import { getImagePath, listImageNames } from '../imageFiles';
 import { COLLECTION_NAMES } from '../store/storageFormat';
 import { createProgressCounter } from './batching';
 
