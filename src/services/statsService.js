@@ -14,7 +14,8 @@ import {
   resolveFilter,
 } from '../models/season/statsFilter';
 import { keyById } from '../utils/collections';
-import { resolvePlayers } from './recordLookup';
+import { saveGame } from './gameService';
+import { requireRecord, resolvePlayers } from './recordLookup';
 
 const LEADER_BUILDERS = { playerId: buildPlayerLeaders, teamId: buildTeamLeaders, season: buildSeasonLeaders };
 
@@ -88,5 +89,26 @@ export async function getStatsOverview(context, requestedFilter) {
 
 /** Ranks the values of `rankedField` (playerId, teamId or season) within the other two fields of `filter`. */
 export async function getLeaders(context, { filter, rankedField }) {
-  return LEADER_BUILDERS[rankedField](await getStats(context, { ...filter, [rankedField]: null }));
+  const stats = await getStats(context, { ...filter, [rankedField]: null });
+  return { rankedField, leaderboards: LEADER_BUILDERS[rankedField](stats) };
+}
+
+/** Lists every duplicate game, newest first, each with an `id` and `playersById`. */
+export async function listDuplicateGames(context) {
+  const { duplicates, players } = await readScorebook(context);
+  const playersById = resolvePlayers(
+    players,
+    duplicates.flatMap(({ game, primaryGame }) => [game.playerIds[0], primaryGame.playerIds[0]]),
+  );
+  return duplicates
+    .map((duplicate) => ({ ...duplicate, id: duplicate.game.id, playersById }))
+    .sort((left, right) => compareGamesNewestFirst(left.game, right.game));
+}
+
+/** Stores whether each of the duplicate `gameIds` counts once with its primary game, or as a game of its own. */
+export async function saveDuplicateChoice(context, gameIds, isCountedOnce) {
+  const { games } = await context.store.readCollections(['games']);
+  for (const gameId of gameIds) {
+    await saveGame(context, { id: requireRecord(games, gameId, 'game').id, excludedFromStats: isCountedOnce });
+  }
 }

@@ -4,7 +4,7 @@ import { STAT_KEYS } from '../../src/models/stats';
 import { defineRealTests, readRealJsonFiles } from './support/realData';
 import { listComparedNames, listMismatches } from './support/realFigures';
 
-const IGNORED_NAMES = ['player', 'team', 'minutes', 'faceoffsTaken'];
+const IGNORED_NAMES = ['player', 'team', 'minutes'];
 
 function convertRow(row) {
   const counters = Object.fromEntries(STAT_KEYS.map((key) => [key, row[key] ?? 0]));

@@ -2,6 +2,8 @@ import { groupBy } from '../../utils/collections';
 import { normalizeText } from '../../utils/text';
 import { hasScore } from '../game';
 
+const isIndividual = (game) => game.mode === 'individual';
+
 const hasSameScore = (left, right) =>
   hasScore(left) && left.ourScore === right.ourScore && left.theirScore === right.theirScore;
 
@@ -12,29 +14,25 @@ function canJoinMatch(game, matchGames) {
   const isSameTeam =
     game.teamId === primaryGame.teamId || (game.teamId === null && primaryGame.playerIds.includes(playerId));
   // A player's second individual game against one opponent on one date is a doubleheader.
-  return isSameTeam && !matchGames.some((other) => other.mode === 'individual' && other.playerIds[0] === playerId);
+  return isSameTeam && !matchGames.some((other) => isIndividual(other) && other.playerIds[0] === playerId);
+}
+
+/** Adds `game` to the first of `matches` that it can join and that passes `isCandidate`, or else starts a new one. */
+function addToMatches(matches, game, isCandidate) {
+  const match = matches.find((matchGames) => isCandidate(game, matchGames[0]) && canJoinMatch(game, matchGames));
+  if (match) match.push(game);
+  else matches.push([game]);
 }
 
 /** Splits `games`, which share a date and an opponent, into matches. Each coach game is a match of its own. */
 function groupByMatch(games) {
-  const matches = games.filter((game) => game.mode === 'coach').map((game) => [game]);
-  const findMatch = (game, isCandidate) =>
-    matches.find((matchGames) => isCandidate(matchGames[0]) && canJoinMatch(game, matchGames));
+  // Equal scores are paired first, so that the games of a doubleheader cannot be swapped.
+  const scoreMatches = games.filter((game) => !isIndividual(game)).map((game) => [game]);
+  for (const game of games.filter(isIndividual)) addToMatches(scoreMatches, game, hasSameScore);
 
-  // Equal scores are paired first, so that a doubleheader's games cannot be swapped.
-  const unpairedGames = [];
-  for (const game of games.filter(({ mode }) => mode === 'individual')) {
-    (findMatch(game, (primaryGame) => hasSameScore(game, primaryGame)) ?? unpairedGames).push(game);
-  }
-  for (const game of unpairedGames) {
-    const match = findMatch(
-      game,
-      (primaryGame) =>
-        primaryGame.mode === 'coach' || hasSameScore(game, primaryGame) || !hasScore(game) || !hasScore(primaryGame),
-    );
-    if (match) match.push(game);
-    else matches.push([game]);
-  }
+  const isUnpaired = (matchGames) => matchGames.length === 1 && isIndividual(matchGames[0]);
+  const matches = scoreMatches.filter((matchGames) => !isUnpaired(matchGames));
+  for (const [game] of scoreMatches.filter(isUnpaired)) addToMatches(matches, game, () => true);
   return matches;
 }
 

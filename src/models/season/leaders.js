@@ -4,6 +4,7 @@ import { formatWinLossRecord } from '../game';
 import { formatFullName } from '../player';
 import { getSecondsInGoal } from '../statLine';
 import { createTeamLabels } from './seasonLabels';
+import { sortRows } from './seasonTables';
 import { computeGroupTotals, computePlayerTotals, SEASON_SHUTOUTS_FIGURE } from './seasonTotals';
 
 const describeGames = (totals) => formatCount(totals.gamesPlayed, 'game');
@@ -73,13 +74,9 @@ const getMinimumAttempts = ({ perGame, min, max }, gameCount) =>
   Math.min(max, Math.max(min, Math.floor(perGame * gameCount)));
 
 function rankContenders(contenders, { figure, isLowerBetter, describeTotals }) {
-  const direction = isLowerBetter ? 1 : -1;
-  const sorted = contenders
-    .map((contender, index) => ({ contender, index, value: figure.getValue(contender.totals) }))
-    .sort((left, right) => direction * (left.value - right.value) || left.index - right.index);
   const rows = [];
-  for (const { contender, value } of sorted) {
-    const { key, label, totals } = contender;
+  for (const { key, label, totals } of sortRows(contenders, figure, isLowerBetter)) {
+    const value = figure.getValue(totals);
     const rank = rows.at(-1)?.value === value ? rows.at(-1).rank : rows.length + 1;
     rows.push({ key, label, rank, value, text: figure.formatValue(totals), detail: describeTotals(totals) });
   }
@@ -125,4 +122,13 @@ export function buildTeamLeaders({ filter, entries, keptGameIds, teamsById }) {
 export function buildSeasonLeaders({ filter, entries, keptGameIds }) {
   const groups = computeGroupTotals(entries, keptGameIds, (entry) => entry.game.season);
   return buildLeaderboards(listGroupCategories(filter), groups, (season) => season);
+}
+
+/** Keeps the first `count` of `rows` and the one with `selectedKey`, and counts the rows cut off in a tie. */
+export function selectTopRows(rows, count, selectedKey) {
+  const isKept = (row, index) => index < count || row.key === selectedKey;
+  return {
+    topRows: rows.filter(isKept),
+    omittedTieCount: rows.filter((row, index) => !isKept(row, index) && row.rank <= count).length,
+  };
 }

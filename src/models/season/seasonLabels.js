@@ -22,10 +22,11 @@ export function formatShortResult(game) {
   return `${RESULT_LABELS[getResult(game)][0]} ${formatScore(game)}${game.overtime ? ' OT' : ''}`;
 }
 
-/** Returns a function that formats a date as "Apr 10", or as "Apr 10 ’27" if `entries` (oldest first) span years. */
+/** Returns a function that formats a date as "Apr 10", or as "Apr 10 ’27" if `entries` span seasons and years. */
 export function createDateFormatter(entries) {
-  const spansYears = entries.length > 1 && getYear(entries[0].game.date) !== getYear(entries.at(-1).game.date);
-  return (localDate) => format(parseLocalDate(localDate), spansYears ? 'MMM d ’yy' : 'MMM d');
+  const hasDistinctValues = (getValue) => entries.some(({ game }) => getValue(game) !== getValue(entries[0].game));
+  const needsYear = hasDistinctValues((game) => game.season) && hasDistinctValues((game) => getYear(game.date));
+  return (localDate) => format(parseLocalDate(localDate), needsYear ? 'MMM d ’yy' : 'MMM d');
 }
 
 /** Returns `{ [teamId]: label }`. Teams that share a name are told apart by their season. */

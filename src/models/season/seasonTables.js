@@ -1,16 +1,10 @@
 import { GOALKEEPER_COLUMNS, hasFieldCounters, listFieldColumns, PENALTY_COLUMNS } from '../boxScore';
-import { NO_VALUE } from '../figures';
+import { defineCount } from '../figures';
 import { formatWinLossRecord, getOpponentLabel, hasScore } from '../game';
 import { comparePlayersByJersey, formatPlayerLabel } from '../player';
 import { hasAnyCounter, hasGoalkeeperCounters, TEAM_LINE_KEY } from '../statLine';
 import { createDateFormatter, formatShortResult } from './seasonLabels';
-import {
-  computeGroupTotals,
-  computePlayerTotals,
-  computeSeasonTotals,
-  GAMES_PLAYED_FIGURE,
-  SEASON_SHUTOUTS_FIGURE,
-} from './seasonTotals';
+import { computeGroupTotals, computePlayerTotals, computeSeasonTotals, SEASON_SHUTOUTS_FIGURE } from './seasonTotals';
 
 // Every builder returns `{ field, goalkeepers }`. Each is `{ columns, rows }` as DataTable takes them, or null when it
 // has no row. A row also keeps its `totals`, so that `column.getValue(row.totals)` is the number behind a cell.
@@ -19,7 +13,7 @@ const SEASON_GOALKEEPER_COLUMNS = GOALKEEPER_COLUMNS.map((column) =>
   column.key === 'shutouts' ? SEASON_SHUTOUTS_FIGURE : column,
 );
 
-const GAMES_PLAYED_COLUMN = { ...GAMES_PLAYED_FIGURE, formatValue: (totals) => String(totals.gamesPlayed ?? NO_VALUE) };
+const GAMES_PLAYED_COLUMN = defineCount('gamesPlayed', 'Games played', 'GP', (totals) => totals.gamesPlayed);
 
 const RESULT_COLUMN = {
   key: 'result',
@@ -34,10 +28,11 @@ export const hasFieldStats = (totals) =>
 
 export const hasGoalkeeperStats = (totals) => totals.roles.includes('goalkeeper') || hasGoalkeeperCounters(totals);
 
-function buildTable(columns, rows, totalRow) {
+/** Formats the cells of `rows`. The optional `totalRow` follows them unless it would repeat a single row. */
+export function buildTable(columns, rows, totalRow) {
   if (rows.length === 0) return null;
   const addCells = (row) => ({ ...row, cells: columns.map((column) => column.formatValue(row.totals)) });
-  return { columns, rows: (rows.length > 1 ? [...rows, totalRow] : rows).map(addCells) };
+  return { columns, rows: (totalRow && rows.length > 1 ? [...rows, totalRow] : rows).map(addCells) };
 }
 
 function buildTables({ firstColumn, rows, totals, totalLabel = 'Total' }) {
@@ -75,16 +70,20 @@ export function buildStatSheet(stats) {
   return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows: [...playerRows, ...teamRows], totals: stats.totals });
 }
 
-/** One row per `game`, newest first, then the total. */
-export function buildGameLog({ entries, keptGameIds, totals }) {
+/** Lists `{ key, game, dateLabel, label, totals }` per game of `stats`, oldest first. */
+export function listGameRows({ entries, keptGameIds }) {
   const formatDate = createDateFormatter(entries);
-  const rows = entries.map((entry) => ({
-    key: entry.game.id,
-    game: entry.game,
-    label: `${formatDate(entry.game.date)} ${getOpponentLabel(entry.game)}`,
-    totals: { ...computeSeasonTotals([entry], keptGameIds), game: entry.game },
-  }));
-  return buildTables({ firstColumn: RESULT_COLUMN, rows: rows.reverse(), totals });
+  return entries.map((entry) => {
+    const { game } = entry;
+    const dateLabel = formatDate(game.date);
+    const totals = { ...computeSeasonTotals([entry], keptGameIds), game };
+    return { key: game.id, game, dateLabel, label: `${dateLabel} ${getOpponentLabel(game)}`, totals };
+  });
+}
+
+/** One row per `game`, newest first, then the total. */
+export function buildGameLog(stats) {
+  return buildTables({ firstColumn: RESULT_COLUMN, rows: listGameRows(stats).reverse(), totals: stats.totals });
 }
 
 /** One row per season, oldest first, then the career. */
@@ -109,4 +108,13 @@ export function sortRows(rows, column, isAscending) {
         left.index - right.index,
     )
     .map(({ row }) => row);
+}
+
+/** Applies DataTable's `sort` to `table`. The Team line and the total stay at the end. */
+export function sortTable({ columns, rows }, sort) {
+  const column = columns.find(({ key }) => key === sort?.key);
+  if (!column) return { columns, rows };
+  const isFooterRow = (row) => row.isTotal || row.isTeamLine;
+  const bodyRows = rows.filter((row) => !isFooterRow(row));
+  return { columns, rows: [...sortRows(bodyRows, column, sort.isAscending), ...rows.filter(isFooterRow)] };
 }

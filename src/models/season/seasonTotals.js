@@ -5,14 +5,6 @@ import { computeWinLossRecord } from '../game';
 import { sumInfractions } from '../gameEvent';
 import { splitEntryByPlayer } from './gameEntries';
 
-export const GAMES_PLAYED_FIGURE = {
-  key: 'gamesPlayed',
-  label: 'Games played',
-  abbreviation: 'GP',
-  getValue: (totals) => totals.gamesPlayed,
-  formatValue: (totals) => String(totals.gamesPlayed),
-};
-
 /** "3", or "3 (1 full game)" where some were not whole games. */
 export const formatShutouts = ({ shutouts, fullShutouts }) =>
   shutouts === fullShutouts ? String(shutouts) : `${shutouts} (${formatCount(fullShutouts, 'full game')})`;

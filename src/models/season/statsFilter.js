@@ -1,4 +1,5 @@
 import { splitEntryByPlayer } from './gameEntries';
+import { computeSeasonTotals } from './seasonTotals';
 
 /** A null field of a filter matches everything. */
 export const EMPTY_FILTER = Object.freeze({ season: null, teamId: null, playerId: null });
@@ -19,7 +20,21 @@ export function filterEntries(entries, filter) {
     .map((entry) => splitEntryByPlayer(entry).find(isOwnRecord));
 }
 
+/** Narrows `stats` that cover all seasons to one `season`. */
+export function selectSeason(stats, season) {
+  const entries = filterEntries(stats.entries, { season });
+  return {
+    ...stats,
+    filter: { ...stats.filter, season },
+    entries,
+    totals: computeSeasonTotals(entries, stats.keptGameIds),
+  };
+}
+
 const listDistinct = (values) => [...new Set(values)].filter(Boolean);
+
+/** Lists the seasons of `entries`, starting with that of the latest game. */
+export const listSeasons = (entries) => listDistinct(entries.map((entry) => entry.game.season).reverse());
 
 const listPlayerIds = (entries) => listDistinct(entries.flatMap((entry) => entry.lines.map((line) => line.playerId)));
 
@@ -39,7 +54,7 @@ export function getDefaultFilter(entries) {
  */
 export function resolveFilter(entries, requestedFilter) {
   const keepIfListed = (value, values) => (values.includes(value) ? value : null);
-  const seasons = listDistinct(entries.map((entry) => entry.game.season).reverse());
+  const seasons = listSeasons(entries);
   const season = keepIfListed(requestedFilter.season, seasons);
   const teamIds = listDistinct(filterEntries(entries, { season }).map((entry) => entry.game.teamId));
   const teamId = keepIfListed(requestedFilter.teamId, teamIds);
