@@ -1,3 +1,8 @@
-export const STATS_TABS = {};
+export const STATS_TABS = {
+  Stats: { icon: 'stats', getComponent: () => require('../../screens/stats/StatsScreen').StatsScreen },
+};
 
-export const STATS_ROUTES = {};
+export const STATS_ROUTES = {
+  DuplicateGames: () => require('../../screens/stats/DuplicateGamesScreen').DuplicateGamesScreen,
+  PlayerStats: () => require('../../screens/stats/PlayerStatsScreen').PlayerStatsScreen,
+};

@@ -1,0 +1,66 @@
+import { useDialogs } from '../../context/DialogContext';
+import { buildCareer, buildGameLog, buildStatSheet } from '../../models/season/seasonTables';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { PagedTable } from './PagedTable';
+
+function TablePanel({ title, table, ...tableProps }) {
+  const { showAlert } = useDialogs();
+  const keyText = table.columns
+    .filter((column) => column.abbreviation !== column.label)
+    .map((column) => `${column.abbreviation}: ${column.label}`)
+    .join('\n');
+  const keyButton = (
+    <Button
+      variant="plain"
+      label="Key"
+      accessibleName={`Key to ${title}`}
+      onPress={() => showAlert({ title: 'Key to the columns', message: keyText })}
+    />
+  );
+  const hasGaa = table.columns.some((column) => column.key === 'gaa');
+  return (
+    <Panel
+      title={title}
+      subtitle={hasGaa ? 'GAA is per 60 minutes' : 'Swipe for more, tap a heading to sort'}
+      action={keyButton}
+      isCompact
+    >
+      <PagedTable label={title} table={table} {...tableProps} />
+    </Panel>
+  );
+}
+
+/** Renders the field and goalkeeper `tables`. A goalkeeper's own table comes first. */
+function TablePanels({ tables, titles, player, ...tableProps }) {
+  const tableKeys = player?.position === 'goalkeeper' ? ['goalkeepers', 'field'] : ['field', 'goalkeepers'];
+  return tableKeys
+    .filter((key) => tables[key])
+    .map((key) => <TablePanel key={key} title={titles[key]} table={tables[key]} {...tableProps} />);
+}
+
+const STAT_SHEET_TITLES = { field: 'Field players', goalkeepers: 'Goalkeepers' };
+const GAME_LOG_TITLES = { field: 'Game log', goalkeepers: 'Game log in goal' };
+const CAREER_TITLES = { field: 'Career by season', goalkeepers: 'Career in goal' };
+
+export function StatSheet({ stats }) {
+  return (
+    <TablePanels tables={buildStatSheet(stats)} titles={STAT_SHEET_TITLES} player={stats.player} rowHeading="Player" />
+  );
+}
+
+export function GameLog({ stats }) {
+  return (
+    <TablePanels
+      tables={buildGameLog(stats)}
+      titles={GAME_LOG_TITLES}
+      player={stats.player}
+      rowHeading="Game"
+      labelWidth={136}
+    />
+  );
+}
+
+export function CareerTables({ stats }) {
+  return <TablePanels tables={buildCareer(stats)} titles={CAREER_TITLES} player={stats.player} rowHeading="Season" />;
+}
