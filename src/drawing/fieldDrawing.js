@@ -12,6 +12,7 @@ const WOMENS_FIELD_M = {
   creaseRadius: 2.6,
   goalWidth: 1.83,
   centerCircleRadius: 9,
+  drawLineLength: 3,
   restrainingFromGoal: 27,
   arcRadius: 10.6,
   fanRadius: 14.6,
@@ -70,6 +71,7 @@ function buildMensHalf() {
   return [
     ...buildGoal(GOAL_LINE_DISTANCES.boys, MENS_FIELD_YD),
     buildCrossFieldLine(restrainingY),
+    buildCrossFieldLine(CENTER_Y),
     ...[alleyWidth, FIELD_WIDTH - alleyWidth].flatMap((x) => [
       buildLine([x, 0], [x, restrainingY]),
       buildLine([x, CENTER_Y - wingLength / 2], [x, CENTER_Y]),
@@ -97,7 +99,7 @@ function buildEightMeterArc(goalCenter) {
 }
 
 function buildWomensHalf() {
-  const { creaseRadius, centerCircleRadius, restrainingFromGoal, fanRadius } = WOMENS_FIELD_M;
+  const { creaseRadius, centerCircleRadius, drawLineLength, restrainingFromGoal, fanRadius } = WOMENS_FIELD_M;
   const goalY = GOAL_LINE_DISTANCES.girls;
   const goalCenter = [CENTER_X, goalY];
   return [
@@ -109,6 +111,7 @@ function buildWomensHalf() {
     ),
     buildCrossFieldLine(goalY + restrainingFromGoal),
     buildArc([CENTER_X, CENTER_Y], centerCircleRadius, Math.PI, 2 * Math.PI),
+    buildLine([CENTER_X - drawLineLength / 2, CENTER_Y], [CENTER_X + drawLineLength / 2, CENTER_Y]),
   ];
 }
 

@@ -74,9 +74,16 @@ export function buildMarkerShape(field, item, colors) {
 }
 
 /** Returns the `{ width, height }` of an origin-centred box that contains the marker's shape, in drawing units. */
-export function getMarkerBounds(field, item) {
+function getMarkerBounds(field, item) {
   const scale = getMarkerScale(field);
   const size = BASE_RADIUS * 2.5;
   if (!hasCaption(item)) return { width: size * scale, height: size * scale };
   return { width: (size + 2 * getLabelLength(item) * CAPTION_MAX_CHARACTER_WIDTH) * scale, height: size * 2 * scale };
+}
+
+/** Draws the marker alone, at the centre of the drawing. */
+export function buildMarkerDrawing(field, item, colors) {
+  const { width, height } = getMarkerBounds(field, item);
+  const children = [buildMarkerShape(field, item, colors)];
+  return { width, height, shapes: [{ type: 'g', transform: `translate(${width / 2} ${height / 2})`, children }] };
 }

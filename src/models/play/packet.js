@@ -8,3 +8,5 @@ export const formatPacketGame = (game) => joinParts(`vs ${getOpponentLabel(game)
 
 export const formatPacketSummary = ({ game, plays }) =>
   joinParts(formatCount(plays.length, 'play'), game && formatPacketGame(game));
+
+export const getPacketSearchText = (packet) => `${packet.name} ${formatPacketSummary(packet)}`;

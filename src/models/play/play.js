@@ -1,5 +1,6 @@
+import { groupBy } from '../../utils/collections';
 import { formatCount, joinParts } from '../../utils/text';
-import { FIELD_TYPES } from './fieldTypes';
+import { FIELD_TYPES, toFieldPoint } from './fieldTypes';
 
 export const ITEM_KIND_LABELS = {
   player: 'Player',
@@ -10,6 +11,8 @@ export const ITEM_KIND_LABELS = {
 };
 
 export const STROKE_KIND_LABELS = { run: 'Run', pass: 'Pass', shot: 'Shot', freehand: 'Freehand' };
+
+const STROKE_NOUNS = { run: ['run'], pass: ['pass', 'passes'], shot: ['shot'], freehand: ['freehand line'] };
 
 export const PLAY_LIMITS = {
   nameLength: 80,
@@ -28,3 +31,24 @@ export const formatItemName = (item) => `${ITEM_KIND_LABELS[item.kind]} ${item.l
 
 export const formatPlaySummary = (play) =>
   joinParts(FIELD_TYPES[play.fieldType].label, formatCount(play.steps.length, 'step'));
+
+/** Tolerates a damaged record, because lists are not validated. */
+export function getPlaySearchText({ name, fieldType, steps }) {
+  const notes = Array.isArray(steps) ? steps.map((step) => step?.note) : [];
+  return [name, FIELD_TYPES[fieldType]?.label, ...notes].join(' ');
+}
+
+/** "2 runs, 1 pass", or "no lines". */
+export function describeStrokes({ strokes }) {
+  const counts = [...groupBy(strokes, (stroke) => stroke.kind)].map(([kind, group]) =>
+    formatCount(group.length, ...STROKE_NOUNS[kind]),
+  );
+  return counts.join(', ') || 'no lines';
+}
+
+/** "21 yd from the left, 32 yd from the top". */
+export function describePosition(field, storedPoint) {
+  const unit = field.discipline === 'boys' ? 'yd' : 'm';
+  const [x, y] = toFieldPoint(field, storedPoint).map(Math.round);
+  return `${x} ${unit} from the left, ${y} ${unit} from the top`;
+}

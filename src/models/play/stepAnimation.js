@@ -6,6 +6,7 @@ import { traceStepMotion } from './stepMotion';
 const HOLD_DURATION_MS = 700;
 const THROW_DURATION_MS = 600;
 const RUN_DURATION_MS = 1800;
+const READING_MS_PER_CHARACTER = 35;
 
 /** Spreads the points of `path` over `durationMs` at constant speed. */
 function buildKeyframes(path, startMs, durationMs) {
@@ -47,7 +48,10 @@ export function buildStepAnimation(field, step, nextStep) {
     return [id, [{ timeMs: 0, point: keyframes[0].point }, ...keyframes]];
   });
   return {
-    durationMs: runEndMs + getPhaseDurationMs('after') + HOLD_DURATION_MS,
+    durationMs: Math.max(
+      runEndMs + getPhaseDurationMs('after') + HOLD_DURATION_MS,
+      step.note.length * READING_MS_PER_CHARACTER,
+    ),
     keyframesById: Object.fromEntries(entries),
   };
 }

@@ -41,7 +41,7 @@ export const MENS_SETTLED_TEMPLATES = [
             [34, 34],
           ],
           M3: [
-            [28, 30],
+            [20, 24.5],
             [17, 29],
           ],
           A1: [[39, 6]],
@@ -88,11 +88,11 @@ export const MENS_SETTLED_TEMPLATES = [
     name: '1-4-1 back-side pick',
     summary: 'Settled offense, 6 v 6',
     fieldType: 'mensHalf',
-    players: { M1: [30, 34], M2: [12, 23], M3: [48, 23], A1: [30, 6], A2: [27, 25], A3: [33, 25] },
+    players: { M1: [30, 34], M2: [12, 23], M3: [48, 24], A1: [30, 6], A2: [27, 25], A3: [33, 25] },
     opponents: {
       onM1: [30, 29.4],
       onM2: [17, 21.5],
-      onM3: [43, 23.5],
+      onM3: [41.5, 22],
       onA1: [27, 10.8],
       onA2: [25, 20.6],
       onA3: [35, 20.6],
@@ -144,12 +144,12 @@ export const MENS_SETTLED_TEMPLATES = [
     name: '3-3 man-up',
     summary: 'Extra-man offense, 6 v 5',
     fieldType: 'mensHalf',
-    players: { M1: [16, 31], M2: [30, 34], M3: [45, 33], A1: [15, 18], A2: [30, 26], A3: [46, 17] },
+    players: { M1: [16, 31], M2: [30, 34], M3: [44, 34], A1: [13, 20], A2: [30, 26], A3: [48, 20.5] },
     opponents: {
       highLeft: [22, 28],
       highRight: [36, 28.5],
-      lowLeft: [22.5, 19],
-      lowRight: [37.5, 19],
+      lowLeft: [21.5, 18],
+      lowRight: [39.5, 16.5],
       crease: [30, 21.4],
     },
     goalkeepers: GOALKEEPERS,
@@ -163,29 +163,29 @@ export const MENS_SETTLED_TEMPLATES = [
       {
         note: 'M3 steps in as a shooter to freeze the high defender, then passes down to A3. A2 cuts to the near pipe and takes the crease defender with him.',
         runs: {
-          M3: [[44, 26]],
+          M3: [[44.5, 28.5]],
           A2: [
-            [35, 24],
-            [36.5, 17.3],
+            [36, 25.5],
+            [37.8, 19.3],
           ],
         },
         passesAfter: ['M3', 'A3'],
         shifts: {
-          highRight: [39.3, 25.5],
-          lowRight: [41.5, 15.3],
-          crease: [34, 13.5],
+          highRight: [39.8, 27],
+          lowRight: [43.8, 18],
+          crease: [35, 15],
           highLeft: [31, 28.5],
-          lowLeft: [24.5, 18],
+          lowLeft: [21.5, 19.5],
         },
       },
       {
         note: 'One defender is left with two men. A1 sneaks to the far pipe, M1 steps into the skip lane, and A3 throws to whichever is open.',
         runs: {
           A1: [
-            [17, 14],
-            [22, 14],
+            [16, 14],
+            [24, 15.5],
           ],
-          M1: [[22, 25.5]],
+          M1: [[23, 26.5]],
         },
         passesAfter: ['A3', 'M1'],
         shooter: 'M1',
@@ -218,7 +218,7 @@ export const MENS_SETTLED_TEMPLATES = [
       {
         note: 'Ball to the wing: D3 calls “ball” and breaks down under control. D1 recovers to the inside, never around the outside.',
         passesBefore: ['topRight', 'wingRight'],
-        runs: { D3: [[43.3, 18.5]], D1: [[35.5, 24]] },
+        runs: { D3: [[43.2, 19.8]], D1: [[35.5, 24]] },
       },
       {
         note: 'Ball to X: do not chase. D2 and D3 guard the pipes, the top two drop to cover the wings, and the goalkeeper calls each cutter.',

@@ -7,8 +7,8 @@ export const MENS_TRANSITION_TEMPLATES = [
     summary: 'Clear, 7 v 6 in our half',
     fieldType: 'mensFull',
     players: {
-      D1: [21, 91],
-      D2: [39, 91],
+      D1: [21, 90],
+      D2: [39, 90],
       D3: [30, 83],
       M1: [19, 74],
       M2: [30, 71],
@@ -18,9 +18,9 @@ export const MENS_TRANSITION_TEMPLATES = [
       A3: [46, 34],
     },
     opponents: {
-      attack1: [17, 84],
+      attack1: [17, 83],
       attack2: [36, 80],
-      attack3: [44, 85],
+      attack3: [44, 83],
       midfield1: [20, 64],
       midfield2: [35, 63],
       midfield3: [43, 63],
@@ -32,15 +32,19 @@ export const MENS_TRANSITION_TEMPLATES = [
     ballCarrier: 'G',
     steps: [
       {
-        note: 'On the save the goalkeeper calls “clear” and has four seconds in the crease. D1 and D2 break wide, and the midfield spreads upfield.',
+        note: 'After the save the goalkeeper has four seconds, and steps out behind. D1 and D2 break wide, and the midfield spreads upfield.',
         runs: {
+          G: [
+            [37, 97],
+            [30, 103],
+          ],
           D1: [
-            [13, 96],
-            [6, 89],
+            [12, 88],
+            [6, 93],
           ],
           D2: [
-            [47, 96],
-            [54, 89],
+            [48, 88],
+            [54, 93],
           ],
           M1: [
             [9, 70],
@@ -55,16 +59,16 @@ export const MENS_TRANSITION_TEMPLATES = [
         },
         passesAfter: ['G', 'D1'],
         shifts: {
-          attack1: [13, 79],
-          attack2: [31, 77],
-          attack3: [33, 87],
+          attack1: [9, 85],
+          attack2: [21, 79],
+          attack3: [28, 86],
           midfield1: [12, 62],
           midfield2: [33, 61],
           midfield3: [47, 61],
         },
       },
       {
-        note: 'Four of ours face three riders, so one is always free. When they shift to D1, redirect through the goalkeeper to D2, who runs it upfield.',
+        note: 'Four of ours face three riders, so one is always free. When they shift to D1, redirect behind the goal to D2, who runs it upfield.',
         passesBefore: ['D1', 'G', 'D2'],
         runs: { D2: [[54, 72]] },
         shifts: { attack1: [17, 80], attack2: [34, 73], attack3: [46, 80], midfield3: [49.5, 67] },
@@ -74,8 +78,8 @@ export const MENS_TRANSITION_TEMPLATES = [
         passesBefore: ['D2', 'M3'],
         runs: {
           M3: [
-            [54, 45],
-            [47, 33],
+            [53, 45],
+            [40, 33],
           ],
           A3: [
             [52, 26],

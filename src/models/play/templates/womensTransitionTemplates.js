@@ -74,8 +74,8 @@ export const WOMENS_TRANSITION_TEMPLATES = [
         },
         shifts: {
           defense1: [14.5, 18],
-          defense2: [23, 12],
-          defense3: [37, 11.5],
+          defense2: [25, 4.5],
+          defense3: [35, 4.5],
           defense4: [30, 23.3],
           circle1: [36, 35],
           center: [28, 38],
@@ -103,8 +103,8 @@ export const WOMENS_TRANSITION_TEMPLATES = [
     summary: 'Clear through both thirds',
     fieldType: 'womensFull',
     players: {
-      D1: [21, 100],
-      D2: [39, 100],
+      D1: [22, 104],
+      D2: [38, 104],
       D3: [22, 89],
       D4: [38, 89],
       M1: [16, 78],
@@ -135,11 +135,11 @@ export const WOMENS_TRANSITION_TEMPLATES = [
         note: 'The goalkeeper has ten seconds in the goal circle. D1 and D2 curl low and wide, D3 and D4 break to the sidelines, and the midfield sprints away.',
         runs: {
           D1: [
-            [14, 105],
+            [13, 107],
             [7, 100],
           ],
           D2: [
-            [46, 105],
+            [47, 107],
             [53, 100],
           ],
           D3: [
@@ -175,7 +175,7 @@ export const WOMENS_TRANSITION_TEMPLATES = [
           ],
         },
         passesAfter: ['D4', 'M2'],
-        shifts: { attack4: [49, 84], attack2: [44, 92], midfield2: [44, 62], midfield1: [24, 55] },
+        shifts: { attack4: [49, 84], attack2: [44, 92], midfield2: [44, 62], midfield1: [18, 63] },
       },
       {
         note: 'M2 turns away from pressure and switches to M1 as A1 clears the lane. The four defenders stay behind the far restraining line.',

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { QueryBoundary } from '../../components/layout/QueryBoundary';
+import { RecordList } from '../../components/layout/RecordList';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { PlayListCard } from '../../components/tactics/PlayListCard';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Columns } from '../../components/ui/Columns';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { HeroCard } from '../../components/ui/HeroCard';
+import { usePacket } from '../../hooks/queries/useTactics';
+import { usePacketActions } from '../../hooks/tactics/usePacketActions';
+import { formatPacketGame } from '../../models/play/packet';
+import { SPACING } from '../../styles/tokens';
+import { formatCount } from '../../utils/text';
+
+function PacketContents({ packet, actions }) {
+  const navigation = useNavigation();
+  const header = (
+    <HeroCard
+      eyebrow={packet.game ? formatPacketGame(packet.game) : 'Game-day packet'}
+      title={packet.name}
+      badges={[{ label: formatCount(packet.plays.length, 'play'), tone: 'info' }]}
+    >
+      <Columns>
+        <Button icon="add" label="Add plays" onPress={actions.choosePlays} />
+        <Button
+          variant="hero"
+          icon="pdf"
+          label="Export PDF"
+          disabled={packet.plays.length === 0}
+          isBusy={actions.isExporting}
+          onPress={actions.exportPdf}
+        />
+      </Columns>
+    </HeroCard>
+  );
+
+  return (
+    <RecordList
+      items={packet.plays}
+      header={header}
+      emptyState={
+        <EmptyState
+          icon="tactics"
+          title="No plays in this packet"
+          message="Add plays in the order you want them printed."
+        />
+      }
+      renderItem={(play) => (
+        <View style={styles.row}>
+          <View style={styles.card}>
+            <PlayListCard play={play} onPress={() => navigation.push('PlayEditor', { playId: play.id })} />
+          </View>
+          <IconButton icon="menu" label={`Options for ${play.name}`} onPress={() => actions.showPlayMenu(play)} />
+        </View>
+      )}
+    />
+  );
+}
+
+/** The detail pane on a tablet, and the body of PacketDetailScreen on a phone. */
+export function PacketDetail({ packetId, onBack }) {
+  const navigation = useNavigation();
+  const packetQuery = usePacket(packetId);
+  const actions = usePacketActions(packetId, packetQuery.data?.plays ?? [], onBack);
+  const headerButtons = (
+    <>
+      <IconButton
+        icon="edit"
+        label="Edit packet"
+        disabled={!packetQuery.data}
+        onPress={() => navigation.navigate('PacketForm', { packetId })}
+      />
+      <IconButton icon="delete" label="Delete packet" onPress={actions.confirmDeletion} />
+    </>
+  );
+
+  return (
+    <ScreenFrame title="Packet" onBack={onBack} actions={headerButtons}>
+      <QueryBoundary query={packetQuery} missingTitle="This packet no longer exists">
+        {(packet) => <PacketContents packet={packet} actions={actions} />}
+      </QueryBoundary>
+    </ScreenFrame>
+  );
+}
+
+export function PacketDetailScreen({ navigation, route }) {
+  return <PacketDetail packetId={route.params.packetId} onBack={navigation.goBack} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  card: { flex: 1 },
+});
