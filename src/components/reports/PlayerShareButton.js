@@ -3,20 +3,21 @@ import { sharePlayerSummary } from '../../services/reports/playerSummary';
 import { shareStatSheet } from '../../services/reports/statSheet';
 import { ExportMenuButton } from './ExportMenuButton';
 
-export function PlayerShareButton({ playerId }) {
+/** A null `season` shares the whole career. */
+export function PlayerShareButton({ playerId, season = null }) {
   const context = useServiceContext();
   const items = [
     {
       icon: 'message',
       label: 'Text summary',
-      description: 'The latest season and the career, for a chat',
-      onSelect: () => sharePlayerSummary(context, { playerId }),
+      description: `${season ?? 'The latest season and the career'}, for a chat`,
+      onSelect: () => sharePlayerSummary(context, { playerId, season }),
     },
     {
       icon: 'pdf',
       label: 'Stat sheet PDF',
-      description: 'Every season and every game',
-      onSelect: () => shareStatSheet(context, { playerId }),
+      description: `${season ?? 'Every season'}, game by game`,
+      onSelect: () => shareStatSheet(context, { playerId, season }),
     },
   ];
   return <ExportMenuButton icon="share" label="Share stats" menuTitle="Share stats" items={items} />;
