@@ -1,6 +1,5 @@
 import { listLockedPlayerIds } from '../models/game';
 import { createFormLine, createFormValues, selectPlayer, selectTeam } from '../models/gameForm/formValues';
-import { isApplied } from '../models/live/liveSession';
 import { toLocalDate } from '../models/localDate';
 import { keyById } from '../utils/collections';
 import { getGameDetail, listGames } from './gameService';
@@ -29,7 +28,8 @@ async function createNewValues(context, { players, teams }, { mode, teamId, play
     .sort((left, right) => right.createdAt - left.createdAt);
 
   const values = createFormValues({ game: { mode, teamId: teamId ?? null, date: toLocalDate(nowMs) } });
-  if (mode === 'coach') return selectTeam(values, findPreselected(teams, teamId ?? recentGame?.teamId));
+  if (mode === 'coach')
+    return selectTeam(values, findPreselected(teams, teamId ?? recentGame?.teamId)?.id ?? null, teams);
   const player = findPreselected(players, playerId ?? recentGame?.playerIds[0]);
   return player ? selectPlayer(values, player, teams) : values;
 }
@@ -42,14 +42,14 @@ function createValuesFromTemplate({ game, team, lines, playersById }, date) {
 }
 
 /**
- * Resolves to `{ values, options, team, playersById, lockedPlayerIds, openSessionId }`, or to null for a missing game.
+ * Resolves to `{ values, options, team, playersById, lockedPlayerIds }`, or to null for a missing game.
  * `params` hold the `gameId` to edit, a `templateGameId` whose team, players and format are copied, or the `mode` of
  * a new game with an optional `teamId` and `playerId`. `team` and `playersById` are those that the stored game
  * references, which may have been deleted.
  */
 export async function getGameFormSource(context, params) {
   const options = await getGameFormOptions(context);
-  const defaults = { options, team: null, playersById: {}, lockedPlayerIds: [], openSessionId: null };
+  const defaults = { options, team: null, playersById: {}, lockedPlayerIds: [] };
   const { gameId, templateGameId } = params;
   if (!gameId && !templateGameId) return { ...defaults, values: await createNewValues(context, options, params) };
 
@@ -57,13 +57,11 @@ export async function getGameFormSource(context, params) {
   if (!detail) return null;
   if (!gameId) return { ...defaults, values: createValuesFromTemplate(detail, toLocalDate(context.device.getTime())) };
 
-  const sessions = await listGameSessions(context, gameId);
   return {
     values: createFormValues(detail),
     options,
     team: detail.team,
     playersById: detail.playersById,
-    lockedPlayerIds: listLockedPlayerIds(sessions),
-    openSessionId: sessions.findLast((session) => !isApplied(session))?.id ?? null,
+    lockedPlayerIds: listLockedPlayerIds(await listGameSessions(context, gameId)),
   };
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/ServiceContext';
 import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
-import { formatPeriod } from '../../models/gameFormat';
+import { formatSessionStage } from '../../models/live/liveSession';
 import { formatShortDate, toLocalDate } from '../../models/localDate';
 import { getInitials, joinParts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
@@ -12,8 +12,10 @@ import { getStatusBadge } from './gameBadges';
 
 function getScoreAndBadge(game, session) {
   if (session) {
-    const stage = session.state === 'ended' ? 'Final' : formatPeriod(session, session.currentPeriod);
-    return { score: formatScore(session), badge: { label: joinParts('Resume', stage), tone: 'warning' } };
+    return {
+      score: formatScore(session),
+      badge: { label: joinParts('Resume', formatSessionStage(session)), tone: 'warning' },
+    };
   }
   const badge = getStatusBadge(game);
   if (!hasScore(game)) return { score: null, badge };

@@ -21,9 +21,10 @@ export function findBlockingError({ mode, lines }) {
 export function getGameHints(values) {
   const { goals, goalsAllowed } = sumCounters(values.lines);
   const hints = {};
-  if (goals > values.ourScore) hints.ourScore = `The stats have ${formatCount(goals, 'goal')}, more than this score.`;
+  if (goals > values.ourScore)
+    hints.ourScore = `The stats have ${formatCount(goals, 'goal')}, but our score is ${values.ourScore}.`;
   if (goalsAllowed > values.theirScore) {
-    hints.theirScore = `The stats have ${formatCount(goalsAllowed, 'goal')} allowed, more than this score.`;
+    hints.theirScore = `The stats have ${formatCount(goalsAllowed, 'goal')} allowed, but their score is ${values.theirScore}.`;
   }
   if (values.tiebreak && values.ourScore === values.theirScore) {
     hints.tiebreak = 'The scores are level. Add the deciding goal to the winner’s score.';

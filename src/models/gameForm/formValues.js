@@ -65,17 +65,20 @@ export const removeLine = (values, playerId) => ({
 });
 
 /**
- * Sets `team` (a team with its `roster`, or null). A coach draft exchanges its empty player lines for that roster.
- * A saved game keeps the lines it has, because an empty line there is a game played.
+ * Sets `teamId`. A coach game exchanges the previous team's unused lines for the new `roster` among `teams`. A saved
+ * game keeps the lines it has, because an empty line there is a game played.
  */
-export function selectTeam(values, team) {
-  const updated = { ...values, teamId: team?.id ?? null };
+export function selectTeam(values, teamId, teams) {
   const hasSavedLineup = values.status === 'saved' && values.lines.some((line) => line.playerId);
-  if (!team || values.mode === 'individual' || hasSavedLineup) return updated;
+  if (values.mode === 'individual' || hasSavedLineup) return { ...values, teamId };
 
+  const findRoster = (id) => teams.find((team) => team.id === id)?.roster ?? [];
+  const previousRosterIds = new Set(findRoster(values.teamId).map((player) => player.id));
   const eventPlayerIds = new Set(values.events.flatMap((event) => [event.playerId, event.assistPlayerId]));
-  const isInUse = (line) => line.playerId === null || hasLineEntries(line) || eventPlayerIds.has(line.playerId);
-  return addPlayers({ ...updated, lines: values.lines.filter(isInUse) }, team.roster);
+  const lines = values.lines.filter(
+    (line) => !previousRosterIds.has(line.playerId) || hasLineEntries(line) || eventPlayerIds.has(line.playerId),
+  );
+  return addPlayers({ ...values, teamId, lines }, findRoster(teamId));
 }
 
 function findSoleTeamId(teams, playerId) {

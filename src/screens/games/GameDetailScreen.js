@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LiveGameButtons } from '../../components/live/LiveGameButtons';
 import { GameReportButtons } from '../../components/reports/GameReportButtons';
 import { Button, IconButton } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -12,6 +13,7 @@ import { toOptions } from '../../utils/collections';
 import { BoxScoreSection } from './detail/BoxScoreSection';
 import { EventsSection } from './detail/EventsSection';
 import { GameHero } from './detail/GameHero';
+import { LiveScoreNotice } from './detail/LiveScoreNotice';
 import { NotesSection } from './detail/NotesSection';
 import { PeriodScorePanel } from './detail/PeriodScorePanel';
 import { useGameActions } from './detail/useGameActions';
@@ -24,13 +26,18 @@ function GameDetailBody({ detail, actions }) {
   return (
     <ScrollBody>
       <GameHero detail={detail} />
-      {game.status === 'draft' && (
+      {game.status === 'draft' ? (
         <Notice
           message="This draft counts nowhere until you save it."
           action={<Button label="Finish" accessibleName="Finish draft" onPress={actions.openEditor} />}
         />
+      ) : (
+        <>
+          <LiveScoreNotice gameId={game.id} />
+          <LiveGameButtons gameId={game.id} />
+          <GameReportButtons gameId={game.id} />
+        </>
       )}
-      {game.status === 'saved' && <GameReportButtons gameId={game.id} />}
       <PeriodScorePanel detail={detail} />
       <SegmentedTabs label="Game sections" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => actions.openEditor('players')} />}

@@ -10,12 +10,14 @@ function getTitle({ gameId, isLiveGame }, source) {
 
 /** Takes the params of getGameFormSource, plus `isLiveGame` and the `section` to open first. */
 export function GameFormScreen({ navigation, route }) {
-  const { isLiveGame = false, section = 'details', ...sourceParams } = route.params;
+  const { isLiveGame = false, section, ...sourceParams } = route.params;
+  // Live setup sends a saved game here only to choose its players.
+  const initialSection = section ?? (isLiveGame && sourceParams.gameId ? 'players' : 'details');
   const sourceQuery = useGameFormSource(sourceParams);
   return (
     <ScreenFrame title={getTitle(route.params, sourceQuery.data)} onBack={navigation.goBack}>
       <QueryBoundary query={sourceQuery} missingTitle="This game no longer exists">
-        {(source) => <GameForm source={source} isLiveGame={isLiveGame} initialSection={section} />}
+        {(source) => <GameForm source={source} isLiveGame={isLiveGame} initialSection={initialSection} />}
       </QueryBoundary>
     </ScreenFrame>
   );

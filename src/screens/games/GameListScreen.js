@@ -5,6 +5,7 @@ import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { RecordList } from '../../components/layout/RecordList';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { SplitLayout } from '../../components/layout/SplitLayout';
+import { ResumeLiveNotice } from '../../components/live/ResumeLiveNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { useGameList } from '../../hooks/queries/useGames';
@@ -58,6 +59,7 @@ function GameList({ mode }) {
               header={
                 <>
                   <GameListHero mode={mode} gameList={gameList} today={today} />
+                  <ResumeLiveNotice />
                   {gameList.games.length > 0 && (
                     <SearchField
                       label="Search games"

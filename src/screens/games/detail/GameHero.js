@@ -4,7 +4,7 @@ import { Typography } from '../../../components/ui/Typography';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { computeTotals, FIGURES } from '../../../models/figures';
 import { formatScore, hasScore, NO_SCORE_LABEL } from '../../../models/game';
-import { formatShortDate } from '../../../models/localDate';
+import { formatShortDate, getYear } from '../../../models/localDate';
 import { hasAnyCounter } from '../../../models/statLine';
 import { joinParts } from '../../../utils/text';
 
@@ -37,7 +37,7 @@ export function GameHero({ detail }) {
   const today = useCurrentDate();
   const totals = computeTotals(lines);
   const isScored = hasScore(game);
-  const teamAndSeason = joinParts(team?.name, game.season);
+  const teamAndSeason = joinParts(team?.name, game.season !== getYear(game.date) && game.season);
   return (
     <HeroCard
       eyebrow={joinParts(formatShortDate(game.date, today), game.venue)}

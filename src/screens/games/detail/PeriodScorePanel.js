@@ -5,6 +5,8 @@ import { getOpponentLabel } from '../../../models/game';
 import { computeScoreByPeriod } from '../../../models/gameEvent';
 import { getTeamLabel } from '../../../models/team';
 
+const TEAM_COLUMN_WIDTH_DP = 96;
+
 export function PeriodScorePanel({ detail: { game, team, events } }) {
   const tally = computeScoreByPeriod(game, events);
   if (!tally) return null;
@@ -16,7 +18,7 @@ export function PeriodScorePanel({ detail: { game, team, events } }) {
   });
   return (
     <Panel isCompact>
-      <DataTable label="Score by period" {...table} />
+      <DataTable label="Score by period" labelWidth={TEAM_COLUMN_WIDTH_DP} {...table} />
     </Panel>
   );
 }

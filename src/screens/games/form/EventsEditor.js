@@ -13,7 +13,7 @@ import { EVENT_TYPE_LABELS, GAME_EVENT_DEFAULTS } from '../../../models/gameEven
 import { putEvent, removeEvent, setFormatFields } from '../../../models/gameForm/formValues';
 import { formatGameTime, PERIOD_COUNT_RANGE, PERIOD_LENGTH_RANGE_MIN } from '../../../models/gameFormat';
 import { formatCount } from '../../../utils/text';
-import { EventDialog } from './EventDialog';
+import { GameEventDialog } from './GameEventDialog';
 
 const listRangeOptions = ({ min, max }, unit) =>
   Array.from({ length: max - min + 1 }, (_, index) => ({ value: min + index, label: formatCount(min + index, unit) }));
@@ -45,7 +45,7 @@ export function EventsEditor({ form: { values, hints, team, playersById, lockedP
   const format = getGameFormat(values);
 
   const [editEvent] = useAsyncAction(async (event) => {
-    const edited = await showDialog(EventDialog, { event, game: values, team, playersById });
+    const edited = await showDialog(GameEventDialog, { event, game: values, team, playersById });
     if (edited) applyEdit(putEvent, edited);
   });
 

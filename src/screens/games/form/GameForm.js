@@ -39,6 +39,7 @@ function DetailsSection({ form, rosterActions, onShowPlayers }) {
         <PlayerPanel form={form} rosterActions={rosterActions} />
       )}
       <DetailsPanel form={form} />
+      <ScorePanel form={form} />
       {!isCoach && (
         <Panel title="Stats">
           <StatLineFields
@@ -49,8 +50,9 @@ function DetailsSection({ form, rosterActions, onShowPlayers }) {
           />
         </Panel>
       )}
-      {/* The score's hints depend on the stats; below them, a hint never moves a stepper that is being tapped. */}
-      <ScorePanel form={form} />
+      {/* These depend on the stats. Placed last, they never move a stepper that is being tapped. */}
+      {form.hints.ourScore && <Notice message={form.hints.ourScore} />}
+      {form.hints.theirScore && <Notice message={form.hints.theirScore} />}
     </ScrollBody>
   );
 }
@@ -62,7 +64,7 @@ function formatSubmitError({ submitError: { message, line }, playersById }) {
 export function GameForm({ source, isLiveGame, initialSection }) {
   const form = useGameForm(source);
   const rosterActions = useRosterActions(form);
-  const [submitForm, isSaving] = useGameSubmit(form, source);
+  const [submitForm, isSaving] = useGameSubmit(form);
   const sectionLabels = SECTION_LABELS[form.values.mode];
   const [requestedSection, setSection] = useState(initialSection);
   const section = requestedSection in sectionLabels ? requestedSection : 'details';

@@ -7,10 +7,10 @@ import { Panel } from '../../../components/ui/Panel';
 import { SelectField } from '../../../components/ui/SelectField';
 import { LOCKED_MESSAGE } from '../../../models/game';
 import { selectPlayer, selectTeam } from '../../../models/gameForm/formValues';
-import { formatFullName, formatJersey, getShortName } from '../../../models/player';
+import { formatJerseyAndName } from '../../../models/player';
 import { SPACING } from '../../../styles/tokens';
 import { formatCount, joinParts } from '../../../utils/text';
-import { RosterButtons } from './RosterButtons';
+import { AddPlayerButtons } from './AddPlayerButtons';
 
 /** A picker of records beside a button that creates one. With nothing to pick, only the button is shown. */
 function RecordSelect({ label, options, createLabel, onCreate, error, disabled, ...selectProps }) {
@@ -34,8 +34,12 @@ function RecordSelect({ label, options, createLabel, onCreate, error, disabled, 
   );
 }
 
+/** A stored game may reference a deleted player or team, which `records` omit. */
+const includeSelected = (records, selected) =>
+  selected && !records.includes(selected) ? [selected, ...records] : records;
+
 function TeamSelect({ form: { team, options, applyEdit }, onCreate }) {
-  const teams = team && !options.teams.includes(team) ? [{ ...team, roster: [] }, ...options.teams] : options.teams;
+  const teams = includeSelected(options.teams, team);
   return (
     <RecordSelect
       label="Team"
@@ -44,36 +48,26 @@ function TeamSelect({ form: { team, options, applyEdit }, onCreate }) {
         ...teams.map(({ id, name, season }) => ({ value: id, label: joinParts(name, season) })),
       ]}
       value={team?.id ?? null}
-      onChange={(teamId) =>
-        applyEdit(
-          selectTeam,
-          teams.find(({ id }) => id === teamId),
-        )
-      }
+      onChange={(teamId) => applyEdit(selectTeam, teamId, options.teams)}
       createLabel="New team"
       onCreate={onCreate}
     />
   );
 }
 
-const toPlayerOption = (player) => ({
-  value: player.id,
-  label: joinParts(formatFullName(player), getShortName(player) && formatJersey(player)),
-});
+const toPlayerOption = (player) => ({ value: player.id, label: formatJerseyAndName(player) });
 
 export function PlayerPanel({ form, rosterActions }) {
   const { options, playersById, submitError, applyEdit } = form;
   const [{ playerId }] = form.values.lines;
   const isLocked = form.lockedPlayerIds.includes(playerId);
-  const playerOptions = options.players.map(toPlayerOption);
-  const currentOption = playerId ? toPlayerOption(playersById[playerId]) : { value: null, label: 'Choose a player' };
-  const isListed = playerOptions.some((option) => option.value === playerId);
+  const players = includeSelected(options.players, playersById[playerId]);
 
   return (
     <Panel>
       <RecordSelect
         label="Player"
-        options={isListed ? playerOptions : [currentOption, ...playerOptions]}
+        options={[{ value: null, label: 'Choose a player' }, ...players.map(toPlayerOption)]}
         value={playerId}
         onChange={(id) => id && applyEdit(selectPlayer, playersById[id], options.teams)}
         error={playerId === null ? submitError?.message : undefined}
@@ -101,7 +95,7 @@ export function TeamPanel({ form, rosterActions, onShowPlayers }) {
         />
       ) : (
         <Field label="Players">
-          <RosterButtons rosterActions={rosterActions} />
+          <AddPlayerButtons rosterActions={rosterActions} />
         </Field>
       )}
     </Panel>

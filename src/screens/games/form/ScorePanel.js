@@ -8,8 +8,8 @@ import { SwitchRow } from '../../../components/ui/ToggleRows';
 export function ScorePanel({ form: { values, hints, getFieldProps } }) {
   return (
     <Panel title="Score" action={<Badge {...getStatusBadge({ ...values, status: 'saved' })} />}>
-      <Stepper label="Our score" hint={hints.ourScore} {...getFieldProps('ourScore')} />
-      <Stepper label="Their score" hint={hints.theirScore} {...getFieldProps('theirScore')} />
+      <Stepper label="Our score" {...getFieldProps('ourScore')} />
+      <Stepper label="Their score" {...getFieldProps('theirScore')} />
       <View>
         <SwitchRow label="Overtime" {...getFieldProps('overtime')} />
         <SwitchRow

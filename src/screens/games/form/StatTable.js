@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Field } from '../../../components/ui/Field';
@@ -8,10 +9,10 @@ import { Panel } from '../../../components/ui/Panel';
 import { LOCKED_MESSAGE, sortLinesByJersey } from '../../../models/game';
 import { partitionStats } from '../../../models/gameForm/formStats';
 import { addTeamLine } from '../../../models/gameForm/formValues';
-import { getLineKey, hasGoalkeeperCounters } from '../../../models/statLine';
+import { getLineKey, hasGoalkeeperCounters, sumCounters } from '../../../models/statLine';
 import { STATS_BY_KEY } from '../../../models/stats';
 import { ColumnSelector } from './ColumnSelector';
-import { RosterButtons } from './RosterButtons';
+import { AddPlayerButtons } from './AddPlayerButtons';
 import { StatTableRow } from './StatTableRow';
 
 const LINEUP_COLUMN = { key: 'lineup', label: 'Lineup' };
@@ -36,6 +37,7 @@ function listColumns(discipline) {
 /** A coach game's lines, one column at a time: every player has a stepper for the selected counter. */
 export function StatTable({ form: { values, team, playersById, lockedPlayerIds, applyEdit }, rosterActions }) {
   const [columnKey, setColumnKey] = useState(LINEUP_COLUMN.key);
+  const stat = STATS_BY_KEY[columnKey];
   const isLineup = columnKey === LINEUP_COLUMN.key;
   const isGoalkeeping = columnKey === GOALKEEPER_COLUMN.key;
   const lines = sortLinesByJersey(values.lines, playersById).filter(
@@ -48,18 +50,23 @@ export function StatTable({ form: { values, team, playersById, lockedPlayerIds, 
       {values.lines.length > 0 && (
         <ColumnSelector columns={listColumns(team?.discipline)} value={columnKey} onChange={setColumnKey} />
       )}
-      <ScrollBody key={columnKey}>
+      {/* The counters share one key, so that moving between them keeps the scroll position. */}
+      <ScrollBody key={stat ? 'counter' : columnKey}>
         {isLineup && lockedPlayerIds.length > 0 && <Notice tone="neutral" icon="lock" message={LOCKED_MESSAGE} />}
         {lines.length === 0 && <EmptyState {...(isGoalkeeping ? NO_GOALKEEPERS : NO_PLAYERS)} />}
-        {isLineup && <RosterButtons rosterActions={rosterActions} />}
+        {isLineup && <AddPlayerButtons rosterActions={rosterActions} />}
         {lines.length > 0 && (
-          <Panel isCompact>
+          <Panel
+            isCompact
+            title={stat?.label}
+            action={stat && <Badge label={`Total ${sumCounters(lines)[stat.key]}`} />}
+          >
             {lines.map((line, index) => (
               <StatTableRow
                 key={getLineKey(line.playerId)}
                 line={line}
                 player={playersById[line.playerId]}
-                stat={STATS_BY_KEY[columnKey]}
+                stat={stat}
                 discipline={team?.discipline}
                 isLocked={lockedPlayerIds.includes(line.playerId)}
                 hasLineupControls={isLineup}

@@ -6,16 +6,15 @@ import { replaceDraft, saveGame } from '../../../services/gameService';
 import { useDraftAutosave } from './useDraftAutosave';
 
 /** Returns `[submitForm, isSaving]`. `submitForm({ continuesToLive })` saves the game and leaves the form. */
-export function useGameSubmit(form, source) {
+export function useGameSubmit(form) {
   const navigation = useNavigation();
   const context = useServiceContext();
-  const existingId = source.values.id;
+  const existingId = form.values.id;
   const id = useRecordId(existingId);
   const confirmDraftExit = useDraftAutosave(id, form);
 
   function leaveForm(_game, { continuesToLive }) {
-    if (continuesToLive && source.openSessionId) navigation.replace('LiveScoring', { sessionId: source.openSessionId });
-    else if (continuesToLive) navigation.replace('LiveSetup', { gameId: id });
+    if (continuesToLive) navigation.replace('LiveSetup', { gameId: id });
     else if (existingId) navigation.goBack();
     else navigation.replace('GameDetail', { gameId: id });
   }

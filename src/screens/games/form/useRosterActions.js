@@ -28,7 +28,7 @@ export function useRosterActions({ values, options, team, applyEdit, replaceOpti
     const roster = teams.find((candidate) => candidate.id === teamId)?.roster ?? [];
     const addedPlayers = [...createdPlayers, ...excludeIds(roster, [...rosterIds, ...listIds(createdPlayers)])];
 
-    if (createdTeam) applyEdit(selectTeam, createdTeam);
+    if (createdTeam) applyEdit(selectTeam, createdTeam.id, teams);
     else if (addedPlayers.length === 0) return;
     else if (values.mode === 'coach') applyEdit(addPlayers, addedPlayers);
     else applyEdit(selectPlayer, addedPlayers[0], teams);

@@ -1,8 +1,7 @@
 import { Button } from '../../../components/ui/Button';
 import { Columns } from '../../../components/ui/Columns';
 
-/** The ways to add players to a coach game. */
-export function RosterButtons({ rosterActions: { choosePlayers, importRoster, createPlayer } }) {
+export function AddPlayerButtons({ rosterActions: { choosePlayers, importRoster, createPlayer } }) {
   return (
     <Columns minWidth={140}>
       {choosePlayers && <Button variant="secondary" icon="team" label="Add players" onPress={choosePlayers} />}

@@ -1,33 +1,33 @@
+import { useState } from 'react';
 import { DialogCard } from '../../../components/dialogs/DialogCard';
+import { DurationSteppers, toTotalSeconds } from '../../../components/live/DurationSteppers';
 import { Button } from '../../../components/ui/Button';
 import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { Columns } from '../../../components/ui/Columns';
+import { FieldMessage } from '../../../components/ui/Field';
 import { SelectField } from '../../../components/ui/SelectField';
-import { Stepper } from '../../../components/ui/Stepper';
 import { TextField } from '../../../components/ui/TextField';
 import { useForm } from '../../../hooks/useForm';
 import { getGameFormat, getOpponentLabel } from '../../../models/game';
 import { clearInapplicableFields, EVENT_TYPE_LABELS, getApplicableFields } from '../../../models/gameEvent';
 import { formatDuration, formatPeriod, getPeriodLengthSec } from '../../../models/gameFormat';
+import { PENALTY_LENGTHS_SEC } from '../../../models/live/penalties';
 import { comparePlayersByJersey, formatPlayerLabel } from '../../../models/player';
-import { createEventTimeSchema } from '../../../models/schemas/gameEventSchema';
+import { gameEventInputSchema } from '../../../models/schemas/gameEventSchema';
 import { splitSeconds } from '../../../models/statLine';
 import { getTeamLabel } from '../../../models/team';
 import { toOptions } from '../../../utils/collections';
 
-const INFRACTION_DURATIONS_SEC = [30, 60, 120, 180, 240, 300];
+// Some rule books give a card four or five minutes.
+const INFRACTION_DURATIONS_SEC = [...PENALTY_LENGTHS_SEC, 240, 300];
+const OVERTIME_OPTION_COUNT = 8;
 
 const listDistinct = (items) => [...new Set(items.filter(Boolean))];
 
-function getTimeLeft(format, period, clockSec) {
-  const { minutes, seconds } = splitSeconds(Math.max(0, getPeriodLengthSec(format, period) - clockSec));
-  return { minutesLeft: minutes, secondsLeft: seconds };
-}
-
-/** Regulation, then overtime periods: scoreless ones have no event, so an overtime game offers several more. */
+/** A scoreless overtime period has no event, so an overtime game offers several periods past its last event. */
 function listPeriodOptions(game, format) {
   const lastPeriod = Math.max(format.periods, ...game.events.map((event) => event.period));
-  return Array.from({ length: lastPeriod + (game.overtime ? 6 : 1) }, (_, index) => ({
+  return Array.from({ length: lastPeriod + (game.overtime ? OVERTIME_OPTION_COUNT : 1) }, (_, index) => ({
     value: index + 1,
     label: formatPeriod(format, index + 1),
   }));
@@ -71,36 +71,33 @@ function ParticipantFields({ form, players }) {
 }
 
 /** Edits `event` of the form values `game`, and closes with the edited event. */
-export function EventDialog({ event, game, team, playersById, onClose }) {
+export function GameEventDialog({ event, game, team, playersById, onClose }) {
   const format = getGameFormat(game);
-  const form = useForm(createEventTimeSchema(format), {
-    ...event,
-    ...getTimeLeft(format, event.period, event.clockSec),
-  });
+  const form = useForm(gameEventInputSchema, event);
+  const [timeLeft, setTimeLeft] = useState(
+    splitSeconds(Math.max(0, getPeriodLengthSec(format, event.period) - event.clockSec)),
+  );
+  const periodLengthSec = getPeriodLengthSec(format, form.values.period);
+  const clockSec = periodLengthSec - toTotalSeconds(timeLeft);
   const isNew = !game.events.includes(event);
   const players = listDistinct([...game.lines.map((line) => line.playerId), event.playerId, event.assistPlayerId])
     .map((playerId) => playersById[playerId])
     .sort(comparePlayersByJersey);
 
-  function handleConfirm() {
-    if (!form.validateForm()) return;
-    const { minutesLeft, secondsLeft, ...fields } = form.values;
-    const clockSec = getPeriodLengthSec(format, fields.period) - minutesLeft * 60 - secondsLeft;
-    onClose(clearInapplicableFields({ ...fields, clockSec }));
-  }
+  const handleConfirm = () => onClose(clearInapplicableFields({ ...form.values, clockSec }));
 
   return (
     <DialogCard
       title={isNew ? 'Add event' : 'Edit event'}
       onCancel={onClose}
-      confirmButton={<Button label={isNew ? 'Add' : 'Done'} onPress={handleConfirm} />}
+      confirmButton={<Button label={isNew ? 'Add' : 'Done'} disabled={clockSec < 0} onPress={handleConfirm} />}
     >
       <Columns>
         <SelectField label="Type" options={toOptions(EVENT_TYPE_LABELS)} {...form.getFieldProps('type')} />
         <SelectField label="Period" options={listPeriodOptions(game, format)} {...form.getFieldProps('period')} />
       </Columns>
-      <Stepper label="Minutes left" {...form.getFieldProps('minutesLeft')} />
-      <Stepper label="Seconds left" max={59} {...form.getFieldProps('secondsLeft')} />
+      <DurationSteppers labelSuffix=" left" value={timeLeft} onChange={setTimeLeft} />
+      <FieldMessage error={clockSec < 0 && `Enter a time from 0:00 to ${formatDuration(periodLengthSec)}.`} />
       <ChoiceChips
         label="Side"
         options={toOptions({ us: getTeamLabel(team), them: getOpponentLabel(game) })}
