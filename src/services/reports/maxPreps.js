@@ -43,7 +43,7 @@ function validateJerseys(players) {
   }
   if (problems.length === 0) return;
   throw new ValidationError(
-    `MaxPreps matches players by jersey number, so each needs their own. No file was written.\n\n${problems.join('\n')}`,
+    `MaxPreps matches players by jersey number, so no file was written. Give these players their own under More, Players.\n\n${problems.join('\n')}`,
   );
 }
 

@@ -2,9 +2,12 @@ import { ValidationError } from '../../models/errors';
 import { describeStats } from '../../models/season/seasonLabels';
 import { formatCount } from '../../utils/text';
 import { getStats } from '../statsService';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Resolves to the result of getStats, which must hold at least one game. */
 export async function loadReportedStats(context, filter) {
+  // The button's progress indicator must be painted before the totals block the thread.
+  await yieldToEventLoop();
   const stats = await getStats(context, filter);
   if (stats.entries.length === 0) throw new ValidationError('There are no stats to share yet. Save a game first.');
   return stats;

@@ -7,11 +7,10 @@ import { ROLE_LABELS } from '../../models/stats';
 import { shareTextFile } from '../exportFiles';
 import { BYTE_ORDER_MARK, formatCsvRow } from './csv';
 import { formatStatsFileTitle, loadReportedStats } from './reportedStats';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const GAMES_PER_BATCH = 20;
 const MODE_LABELS = { individual: 'Individual', coach: 'Coach' };
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const formatBoolean = (value) => (value ? 'Yes' : 'No');
 
@@ -91,7 +90,7 @@ export async function shareLinesCsv(context, filter) {
   const formattedRows = [formatCsvRow([...Object.keys(GAME_COLUMNS), ...LINE_HEADINGS])];
   for (const [index, entry] of stats.entries.entries()) {
     // Many seasons take seconds on a phone, and the screen must stay responsive meanwhile.
-    if (index % GAMES_PER_BATCH === 0) await yieldToEventLoop();
+    if ((index + 1) % GAMES_PER_BATCH === 0) await yieldToEventLoop();
     formattedRows.push(...listLineRows(stats, entry).map(formatCsvRow));
   }
   await shareCsv(context, formatStatsFileTitle('Lines', stats), formattedRows);
