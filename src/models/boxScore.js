@@ -96,9 +96,9 @@ export function buildBoxScore({ lines, events = [], playersById }) {
 
 /** Builds the score-by-period table from a tally of tallyGoalsByPeriod and the `score` that ends each row. */
 export function buildPeriodTable({ tally, score, teamLabel, opponentLabel, totalLabel = 'Final' }) {
-  const periodColumns = tally.labels.map((label) => ({ key: label, label, abbreviation: label }));
+  const periodColumns = tally.labels.map((label) => ({ key: label, label, abbreviation: label.replace(/^[QHP]/, '') }));
   return {
-    columns: [...periodColumns, { key: 'total', label: totalLabel, abbreviation: totalLabel, isTotal: true }],
+    columns: [...periodColumns, { key: 'total', label: totalLabel, abbreviation: 'T', isTotal: true }],
     rows: [
       { key: 'us', label: teamLabel, cells: [...tally.us, score.ourScore] },
       { key: 'them', label: opponentLabel, cells: [...tally.them, score.theirScore] },

@@ -7,6 +7,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a rightward drag anywhere goes back by default, which would take drags from tables and the board.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function buildNavigationTheme({ scheme, link, page, card, text, edge, danger }) {
   return {
     ...DefaultTheme,
@@ -23,7 +26,7 @@ export function RootNavigator() {
   const palette = usePalette();
   return (
     <NavigationContainer theme={buildNavigationTheme(palette)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenLayout={renderScreenLayout}>
           {Object.entries(STACK_ROUTES).map(([name, getComponent]) => (

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
+import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const ROW_HEIGHT_DP = 34;
+const CAPTIONED_ROW_HEIGHT_DP = 44;
 const LABEL_WIDTH_DP = 116;
 const CHARACTER_WIDTH_DP = 8;
 const CELL_PADDING_DP = 18;
@@ -39,16 +42,46 @@ function HeaderCell({ column, sort, onSort, style }) {
   );
 }
 
+/** Scrolls sideways, with an arrow when `contentWidth` does not fit. */
+function ColumnScroller({ contentWidth, children }) {
+  const styles = useStyles();
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    setIsAtEnd(contentOffset.x + layoutMeasurement.width >= contentSize.width - 1);
+  }
+
+  return (
+    <View style={styles.scroller} onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.table}
+      >
+        {children}
+      </ScrollView>
+      {contentWidth > availableWidth + 1 && (
+        <View style={styles.scrollCue}>
+          <Glyph name={isAtEnd ? 'back' : 'forward'} size={18} color="link" />
+        </View>
+      )}
+    </View>
+  );
+}
+
 /**
  * A table of figures whose label column stays fixed while the others scroll. `columns` are
- * `{ key, label, abbreviation }` and `rows` are `{ key, label, cells, isTotal }`. With `onSort(key)` the headers are
+ * `{ key, label, abbreviation }` and `rows` are `{ key, label, caption, cells, isTotal }`. With `onSort(key)` the headers are
  * buttons, and `sort` is `{ key, isAscending }`.
  */
 export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labelWidth = LABEL_WIDTH_DP }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   // The label column and the scrolling columns are separate views, so both need the same explicit heights.
-  const rowSize = { height: ROW_HEIGHT_DP * fontScale };
+  const rowSize = { height: (rows.some((row) => row.caption) ? CAPTIONED_ROW_HEIGHT_DP : ROW_HEIGHT_DP) * fontScale };
   const headerSize = { height: onSort ? TOUCH_TARGET_DP : 24 * fontScale };
   const cellSizes = columns.map((column, index) => ({
     flexGrow: 1,
@@ -68,10 +101,15 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
             <Typography variant="smallBold" numberOfLines={1}>
               {row.label}
             </Typography>
+            {Boolean(row.caption) && (
+              <Typography variant="caption" color="muted" numberOfLines={1}>
+                {row.caption}
+              </Typography>
+            )}
           </View>
         ))}
       </View>
-      <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.table}>
+      <ColumnScroller contentWidth={cellSizes.reduce((sum, { width }) => sum + width, 0)}>
         <View role="table" aria-label={label} style={styles.table}>
           <View role="row" style={[styles.row, headerSize]}>
             {columns.map((column, index) => (
@@ -94,13 +132,15 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
             </View>
           ))}
         </View>
-      </ScrollView>
+      </ColumnScroller>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   container: { flexDirection: 'row' },
+  scroller: { flex: 1, flexDirection: 'row' },
+  scrollCue: { marginRight: -SPACING.md, paddingTop: 3, borderLeftWidth: 1, borderLeftColor: palette.edge },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   bodyRow: { borderTopWidth: 1, borderTopColor: palette.edge },

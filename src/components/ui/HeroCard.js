@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((palette) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   figures: { flexDirection: 'row', gap: SPACING.sm },
   figure: {
     flex: 1,

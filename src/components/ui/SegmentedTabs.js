@@ -44,6 +44,12 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
-  tab: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
   selected: { backgroundColor: palette.primary },
 }));
