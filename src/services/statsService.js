@@ -1,6 +1,6 @@
 import { findKeptGameIds } from '../models/figures';
 import { compareGamesNewestFirst } from '../models/game';
-import { comparePlayersByName } from '../models/player';
+import { comparePlayersByJersey } from '../models/player';
 import { findDuplicateGames } from '../models/season/duplicateGames';
 import { createGameEntry, mergeDuplicateEntries } from '../models/season/gameEntries';
 import { buildPlayerLeaders, buildSeasonLeaders, buildTeamLeaders } from '../models/season/leaders';
@@ -8,9 +8,9 @@ import { createTeamLabels } from '../models/season/seasonLabels';
 import { computeSeasonTotals } from '../models/season/seasonTotals';
 import {
   EMPTY_FILTER,
+  filterDuplicates,
   filterEntries,
   getDefaultFilter,
-  matchesFilter,
   resolveFilter,
 } from '../models/season/statsFilter';
 import { keyById } from '../utils/collections';
@@ -37,7 +37,7 @@ async function readScorebook({ store }) {
   return { entries: mergeDuplicateEntries(entries, duplicates), duplicates, players, teams };
 }
 
-function selectStats({ entries: allEntries, duplicates, players, teams }, filter) {
+function selectGames({ entries: allEntries, duplicates, players, teams }, filter) {
   const teamEntries = filterEntries(allEntries, { ...filter, playerId: null });
   // Whether a game kept an optional counter depends on all of its lines, not only on the filtered player's.
   const keptGameIds = findKeptGameIds(teamEntries.flatMap((entry) => entry.lines));
@@ -53,13 +53,15 @@ function selectStats({ entries: allEntries, duplicates, players, teams }, filter
     player: playersById[filter.playerId] ?? null,
     entries,
     keptGameIds,
-    totals: computeSeasonTotals(entries, keptGameIds),
     playersById,
     teamsById: keyById(teams.listAll()),
-    duplicates: duplicates.filter(({ game, primaryGame }) =>
-      [game, { ...primaryGame, playerIds: game.playerIds }].some((candidate) => matchesFilter(candidate, filter)),
-    ),
+    duplicates: filterDuplicates(duplicates, filter),
   };
+}
+
+function selectStats(scorebook, filter) {
+  const selection = selectGames(scorebook, filter);
+  return { ...selection, totals: computeSeasonTotals(selection.entries, selection.keptGameIds) };
 }
 
 /**
@@ -82,15 +84,15 @@ export async function getStatsOverview(context, requestedFilter) {
   const choices = {
     seasons,
     teamLabels: createTeamLabels(teamIds, stats.teamsById),
-    players: Object.values(resolvePlayers(players, playerIds)).sort(comparePlayersByName),
+    players: Object.values(resolvePlayers(players, playerIds)).sort(comparePlayersByJersey),
   };
   return { stats, choices };
 }
 
 /** Ranks the values of `rankedField` (playerId, teamId or season) within the other two fields of `filter`. */
 export async function getLeaders(context, { filter, rankedField }) {
-  const stats = await getStats(context, { ...filter, [rankedField]: null });
-  return { rankedField, leaderboards: LEADER_BUILDERS[rankedField](stats) };
+  const selection = selectGames(await readScorebook(context), { ...EMPTY_FILTER, ...filter, [rankedField]: null });
+  return { rankedField, leaderboards: LEADER_BUILDERS[rankedField](selection) };
 }
 
 /** Lists every duplicate game, newest first, each with an `id` and `playersById`. */

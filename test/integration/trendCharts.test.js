@@ -68,7 +68,7 @@ test.each([0, 1, 20, 200])('every chart of %i games is a small drawing with fini
 
 test('a chart of 200 games shows a rolling average', async () => {
   const texts = listTextShapes(await loadChart(Array(200).fill({}), 'margin')).map((shape) => shape.text);
-  expect(texts).toContain('10-game average');
+  expect(texts).toContain('20-game average');
 });
 
 test('the two scoring lines differ when both are black', async () => {

@@ -32,12 +32,15 @@ export function ChartCanvas({ chart, selectedIndex, onSelect }) {
 
   return (
     <View
+      accessible
+      role="img"
+      aria-label={`${chart.title} chart. ${chart.summary}`}
       onLayout={updateWidth}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) => onSelect(findRowIndex(chart, options, nativeEvent.locationX))}
       style={styles.canvas}
     >
-      <Drawing drawing={drawTrendChart(chart, options)} label={`${chart.title} chart. ${chart.summary}`} />
+      <Drawing drawing={drawTrendChart(chart, options)} />
     </View>
   );
 }

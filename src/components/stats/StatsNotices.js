@@ -23,7 +23,7 @@ export function DuplicateGamesNotice({ duplicates }) {
   const gameIds = pendingDuplicates.map(({ game }) => game.id);
   const subject = formatCount(countMatches(pendingDuplicates), 'match is', 'matches are');
   return (
-    <Notice tone="warning" message={`${subject} logged twice, and counted twice in these figures.`}>
+    <Notice tone="warning" message={`${subject} logged twice, and both copies count.`}>
       <Columns>
         <Button label="Count once" isBusy={isSaving} onPress={() => saveChoice(gameIds, true)} />
         <Button label="Review" variant="secondary" onPress={() => navigation.navigate('DuplicateGames')} />
@@ -66,7 +66,7 @@ export function UnappliedSessionsNotice({ playerId }) {
         icon: 'live',
         label: joinParts(getOpponentLabel(game), formatLongDate(game.date)),
         description: `Live score ${formatScore(session)}`,
-        onSelect: () => navigation.navigate('LiveScoring', { sessionId: session.id }),
+        onSelect: () => navigation.navigate('LiveScoring', { sessionId: session.id, gameId: game.id }),
       })),
     });
 

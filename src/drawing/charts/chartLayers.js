@@ -4,9 +4,8 @@ import { computeRollingValues, toValue } from './chartScale';
 // A layer is `{ label, drawPlot(scale), drawKey(box) }`. It draws one series in the plot area, and its symbol in the
 // legend. `scale` is `{ getX(index), getY(value), left, right, columnWidth }`.
 
-export const ROLLING_WINDOW_GAMES = 10;
-const ROLLING_LABEL = `${ROLLING_WINDOW_GAMES}-game average`;
 const MAX_BAR_WIDTH = 32;
+const DASH_HEIGHT = 3;
 const FAINT_OPACITY = 0.45;
 
 const listValues = (series) => series.fractions.map(toValue);
@@ -14,19 +13,30 @@ const listValues = (series) => series.fractions.map(toValue);
 const listPoints = (values, { getX, getY }) =>
   values.flatMap((value, index) => (value === null ? [] : [{ x: getX(index), y: getY(value) }]));
 
+const hasHeight = ({ low, high }) => high > low;
+
 /** `ranges` are `{ index, low, high }`. An empty range is drawn as a dash. */
 function createBarLayer(label, ranges, style) {
   function drawPlot({ getX, getY, columnWidth }) {
     const width = Math.min(MAX_BAR_WIDTH, columnWidth * (style.opacity ? 1 : 0.62));
     const rectangles = ranges.map(({ index, low, high }) => ({
       x: getX(index) - width / 2,
-      y: getY(high) - (low === high ? 1.5 : 0),
+      y: getY(high) - (low === high ? DASH_HEIGHT / 2 : 0),
       width,
-      height: low === high ? 3 : getY(low) - getY(high),
+      height: low === high ? DASH_HEIGHT : getY(low) - getY(high),
     }));
     return [drawBars(rectangles, style)];
   }
-  const drawKey = ({ x, y, width, height }) => [drawBars([{ x: x + width - height, y, width: height, height }], style)];
+  function drawKey(box) {
+    const height = ranges.some(hasHeight) ? box.height : DASH_HEIGHT;
+    const rectangle = {
+      x: box.x + box.width - box.height,
+      y: box.y + (box.height - height) / 2,
+      width: box.height,
+      height,
+    };
+    return [drawBars([rectangle], style)];
+  }
   return { label, drawPlot, drawKey };
 }
 
@@ -62,8 +72,12 @@ function createAverageLayer({ label, value }, colors) {
   };
 }
 
-const createRollingLayer = (label, series, lineStyle) =>
-  createLineLayer(label, computeRollingValues(series.fractions, ROLLING_WINDOW_GAMES), { lineStyle });
+/** The window is ten games for each hundred plotted, which keeps the line equally smooth. */
+function createRollingLayer(series, lineStyle, labelPrefix = '') {
+  const windowSize = 10 * Math.ceil(series.fractions.length / 100);
+  const values = computeRollingValues(series.fractions, windowSize);
+  return createLineLayer(`${labelPrefix}${windowSize}-game average`, values, { lineStyle });
+}
 
 function listLineLayers(plot, colors, isDense) {
   return plot.series.flatMap((series, index) => {
@@ -74,7 +88,7 @@ function listLineLayers(plot, colors, isDense) {
       const faintStyle = { ...markerStyle, radius: 1.25, opacity: FAINT_OPACITY };
       return [
         createLineLayer(null, listValues(series), { markerStyle: faintStyle }),
-        createRollingLayer(`${series.label}, ${ROLLING_LABEL}`, series, lineStyle),
+        createRollingLayer(series, lineStyle, `${series.label}, `),
       ];
     }
     const layer = createLineLayer(series.label, listValues(series), { lineStyle, markerStyle });
@@ -84,8 +98,6 @@ function listLineLayers(plot, colors, isDense) {
 
 const listRangesFromZero = (series) =>
   listValues(series).map((value, index) => ({ index, low: Math.min(0, value), high: Math.max(0, value) }));
-
-const hasHeight = ({ low, high }) => high > low;
 
 function listStackedLayers(plot, colors) {
   let baseValues = plot.total.fractions.map(() => 0);
@@ -122,7 +134,7 @@ export function listPlotLayers(plot, colors, isDense) {
       color,
       opacity: FAINT_OPACITY,
     }),
-    createRollingLayer(ROLLING_LABEL, plot.total, { color }),
+    createRollingLayer(plot.total, { color }),
   ];
 }
 

@@ -1,15 +1,17 @@
 import { FONT_FAMILY } from '../../config/fontFamilies';
-import { listPlotLayers, listPlotValues, ROLLING_WINDOW_GAMES } from './chartLayers';
+import { listPlotLayers, listPlotValues } from './chartLayers';
 import { listTicks } from './chartScale';
 
 const DEFAULT_FONT_SIZE = 12;
 const SINGLE_PLOT_HEIGHT = 150;
 const PAIRED_PLOT_HEIGHT = 104;
 const MIN_COLUMN_WIDTH = 8;
+const MIN_DENSE_ROW_COUNT = 25;
+const MAX_HIGHLIGHT_WIDTH = 48;
 const RIGHT_PADDING = 4;
 const LEGEND_KEY_WIDTH = 20;
 
-// SVG text cannot be measured here, so its width is estimated from Barlow's widest common characters.
+// SVG text cannot be measured here, so its width is estimated at half an em per character.
 const estimateTextWidth = (text, fontSize) => text.length * fontSize * 0.5;
 
 function createHorizontalScale(chart, { width, fontSize = DEFAULT_FONT_SIZE }) {
@@ -80,9 +82,16 @@ function drawPlot(plot, { top, height, horizontalScale, isDense }, options) {
 
   const shapes = [...legend.shapes];
   if (selectedIndex !== null) {
-    const width = Math.min(48, Math.max(4, scale.columnWidth));
+    const width = isDense ? 1 : Math.min(MAX_HIGHLIGHT_WIDTH, scale.columnWidth);
     const x = scale.getX(selectedIndex) - width / 2;
-    shapes.push({ type: 'rect', x, y: areaTop - 6, width, height: height + 6, rx: 2, fill: colors.highlight });
+    shapes.push({
+      type: 'rect',
+      x,
+      y: areaTop - 6,
+      width,
+      height: height + 6,
+      fill: isDense ? colors.text : colors.highlight,
+    });
   }
   const marks = layers.flatMap((layer) => layer.drawPlot(scale)).filter((shape) => shape.d !== '');
   return { shapes: [...shapes, ...drawValueAxis(ticks, scale, options), ...marks], bottom: areaTop + height };
@@ -118,7 +127,7 @@ export function drawTrendChart(chart, { width, colors, fontSize = DEFAULT_FONT_S
   }
 
   const horizontalScale = createHorizontalScale(chart, options);
-  const isDense = horizontalScale.columnWidth < MIN_COLUMN_WIDTH && chart.rows.length > 2 * ROLLING_WINDOW_GAMES;
+  const isDense = horizontalScale.columnWidth < MIN_COLUMN_WIDTH && chart.rows.length >= MIN_DENSE_ROW_COUNT;
   const height = ((chart.plots.length > 1 ? PAIRED_PLOT_HEIGHT : SINGLE_PLOT_HEIGHT) * fontSize) / DEFAULT_FONT_SIZE;
   const shapes = [];
   let bottom = 0;

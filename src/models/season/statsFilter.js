@@ -7,8 +7,14 @@ export const EMPTY_FILTER = Object.freeze({ season: null, teamId: null, playerId
 const matchesSeasonAndTeam = (game, { season, teamId }) =>
   (!season || game.season === season) && (!teamId || game.teamId === teamId);
 
-export const matchesFilter = (game, filter) =>
-  matchesSeasonAndTeam(game, filter) && (!filter.playerId || game.playerIds.includes(filter.playerId));
+/** Keeps the `duplicates` that concern the filtered player and have either game in the filtered season and team. */
+export function filterDuplicates(duplicates, filter) {
+  return duplicates.filter(
+    ({ game, primaryGame }) =>
+      (matchesSeasonAndTeam(game, filter) || matchesSeasonAndTeam(primaryGame, filter)) &&
+      (!filter.playerId || game.playerIds.includes(filter.playerId)),
+  );
+}
 
 /** Selects from team `entries`. With `filter.playerId` the result is that player's entries. */
 export function filterEntries(entries, filter) {

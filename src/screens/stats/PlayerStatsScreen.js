@@ -50,7 +50,7 @@ function PlayerStats({ careerStats, initialSeason }) {
       <StatsHeader stats={seasonStats}>
         <Columns>
           <SeasonFilter seasons={seasons} value={season} onChange={setRequestedSeason} />
-          <PlayerShareButton playerId={careerStats.player.id} />
+          <PlayerShareButton playerId={careerStats.player.id} season={season} />
         </Columns>
       </StatsHeader>
       <SegmentedTabs label="Player stats view" options={VIEW_OPTIONS} value={view} onChange={setView} />
