@@ -78,7 +78,10 @@ test('Stats: a sheet of 300 players sorts across its pages', async ({ page }) =>
 test('Stats: a tap on a chart shows that game’s values', async ({ page }) => {
   await openStats(page);
   await openTab(page, 'Charts');
-  await page.getByRole('img', { name: /^Goal margin chart/ }).click({ position: { x: 100, y: 80 } });
+  const chart = page.getByRole('img', { name: /^Goal margin chart/ });
+  // A scroll cancels a tap, so the chart is scrolled into view before the click starts.
+  await chart.scrollIntoViewIfNeeded();
+  await chart.click({ position: { x: 100, y: 80 } });
   await expect(getButton(page, 'Apr 10 Northgate · W 10–5: Margin +5')).toBeVisible();
 });
 
