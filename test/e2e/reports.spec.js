@@ -177,22 +177,49 @@ test('Reports: the CSV follows the Stats filter', async ({ page }) => {
   expect(await exportCsvRows(page, 'Game by game')).toMatchObject([{ Player: 'Miles Grant' }]);
 });
 
-for (const [timezoneId, localTime] of [
-  ['America/Los_Angeles', '2027-04-10T23:30:00-07:00'],
-  ['Pacific/Auckland', '2027-04-10T00:30:00+12:00'],
-]) {
-  test.describe(() => {
-    test.use({ timezoneId });
+test.describe(() => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
 
-    test(`Reports: a game entered at ${localTime} is dated April 10 in the PDF and the CSV`, async ({ page }) => {
-      await page.clock.setFixedTime(localTime);
-      await openNewGameForm(page, 'Game', (context) => seedTeam(context, { playerCount: 1 }));
-      await fillFields(page, { Opponent: 'Northgate', Shots: 1 });
-      await pressButton(page, 'Save');
-      expect((await exportPdf(page, 'PDF report')).text).toContain('Apr 10, 2027');
+  async function saveLateEveningGame(page) {
+    await page.clock.setFixedTime('2027-04-10T23:30:00-07:00');
+    await openNewGameForm(page, 'Game', (context) => seedTeam(context, { playerCount: 1 }));
+    await fillFields(page, { Opponent: 'Northgate', Shots: 1 });
+    await pressButton(page, 'Save');
+    await expect(getButton(page, 'PDF report')).toBeVisible();
+    await page.reload();
+  }
 
-      await openStatsTab(page);
-      expect(await exportCsvRows(page, 'Game by game')).toMatchObject([{ Date: '2027-04-10' }]);
-    });
+  async function importBackupFile(page, { name, text }) {
+    await openMoreItem(page, 'Backup & Import');
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose backup file')]);
+    await chooser.setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+    await pressButton(page, 'Import');
+    await pressButton(page, 'Done');
+    await page.reload();
+  }
+
+  async function expectExportsDatedApril10(page) {
+    await pressButton(page, /^Northgate, /);
+    expect((await exportPdf(page, 'PDF report')).text).toContain('Apr 10, 2027');
+    await openStatsTab(page);
+    expect(await exportCsvRows(page, 'Game by game')).toMatchObject([{ Date: '2027-04-10' }]);
+  }
+
+  test('Reports: April 10 at 23:30 in Los Angeles is April 10 in the PDF and the CSV', async ({ page }) => {
+    await saveLateEveningGame(page);
+    await expectExportsDatedApril10(page);
   });
-}
+
+  test('Reports: April 10 in Los Angeles is still April 10 after import in Auckland', async ({ page, browser }) => {
+    await saveLateEveningGame(page);
+    await openMoreItem(page, 'Backup & Import');
+    const backupFile = await captureDownload(page, () => pressButton(page, 'Back up now'));
+
+    const aucklandContext = await browser.newContext({ timezoneId: 'Pacific/Auckland' });
+    const aucklandPage = await aucklandContext.newPage();
+    await openApp(aucklandPage);
+    await importBackupFile(aucklandPage, backupFile);
+    await expectExportsDatedApril10(aucklandPage);
+    await aucklandContext.close();
+  });
+});
