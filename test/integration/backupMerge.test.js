@@ -1,6 +1,6 @@
-import { createContactLink } from '../../src/models/contactLink';
 import { readBackup } from '../../src/services/backup/backupReader';
 import { importBackup, previewImport } from '../../src/services/backup/importService';
+import { linkContact } from '../../src/services/contactLinkService';
 import { deleteGame, saveGame } from '../../src/services/gameService';
 import { recordAction } from '../../src/services/live/liveActionService';
 import { applySession } from '../../src/services/live/liveApplyService';
@@ -100,12 +100,8 @@ describe('choosing a record', () => {
   });
 
   test('of two primary contacts the newer stays primary', async () => {
-    const linkPrimary = ({ store }, contactId) =>
-      store.runTransaction(['contactLinks'], ({ contactLinks }) =>
-        contactLinks.putRecord(createContactLink({ ownerType: 'team', ownerId: 'hawks', contactId, priority: 0 })),
-      );
-    await linkPrimary(local, 'dana');
-    await linkPrimary(advanceClock(remote), 'lee');
+    await linkContact(local, { ownerType: 'team', ownerId: 'hawks', contactId: 'dana' });
+    await linkContact(advanceClock(remote), { ownerType: 'team', ownerId: 'hawks', contactId: 'lee' });
     await importRemote();
     expect((await getRecord('contactLinks', 'team:hawks:lee')).priority).toBe(0);
     expect((await getRecord('contactLinks', 'team:hawks:dana')).priority).toBe(1);

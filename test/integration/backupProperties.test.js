@@ -1,9 +1,10 @@
 import fc from 'fast-check';
-import { createContactLink, renumberContactLinks } from '../../src/models/contactLink';
 import { ValidationError } from '../../src/models/errors';
 import { getResult } from '../../src/models/game';
 import { createBackup } from '../../src/services/backup/backupService';
 import { describeOmissions } from '../../src/services/backup/backupStatus';
+import { linkContact, promoteContact } from '../../src/services/contactLinkService';
+import { deleteContact } from '../../src/services/contactService';
 import { deleteGame, saveGame } from '../../src/services/gameService';
 import { recordAction, redoAction, undoAction } from '../../src/services/live/liveActionService';
 import { applySession } from '../../src/services/live/liveApplyService';
@@ -34,13 +35,7 @@ const createSessionEdit = (callService) => async (context, edit) => {
   if (openSession) await callService(context, openSession.session.id, edit);
 };
 
-function setPrimaryContact({ store }, { playerId, contactId }) {
-  return store.runTransaction(['contactLinks'], ({ contactLinks }) => {
-    const link = createContactLink({ ownerType: 'player', ownerId: playerId, contactId, priority: -1 });
-    const otherLinks = contactLinks.listBy('ownerId', playerId).filter((other) => other.id !== link.id);
-    renumberContactLinks([link, ...otherLinks]).forEach(contactLinks.putRecord);
-  });
-}
+const getLinkRef = ({ playerId, contactId }) => ({ ownerType: 'player', ownerId: playerId, contactId });
 
 const EDIT_FUNCTIONS = {
   editScore: (context, { gameId, playerId, count }) =>
@@ -53,7 +48,9 @@ const EDIT_FUNCTIONS = {
   editPlayer: (context, { playerId, count }) => savePlayer(context, { id: playerId, jerseyText: String(count) }),
   deletePlayer: (context, { playerId }) => deletePlayer(context, playerId),
   deleteTeam: (context) => deleteTeam(context, 'hawks'),
-  setPrimaryContact,
+  linkContact: (context, edit) => linkContact(context, getLinkRef(edit)),
+  promoteContact: (context, edit) => promoteContact(context, getLinkRef(edit)),
+  deleteContact: (context, { contactId }) => deleteContact(context, contactId),
   startSession: (context, { gameId }) => startDefaultSession(context, gameId),
   recordGoal: createSessionEdit((context, id, { playerId }) => recordAction(context, id, { action: 'goal', playerId })),
   recordTheirGoal: createSessionEdit((context, id) => recordAction(context, id, { action: 'theirGoal' })),

@@ -1,4 +1,5 @@
-import { createContactLink } from '../../src/models/contactLink';
+import { saveAward } from '../../src/services/awardService';
+import { saveContact } from '../../src/services/contactService';
 import { saveGame } from '../../src/services/gameService';
 import { getImagePath } from '../../src/services/imageFiles';
 import { recordAction, undoAction } from '../../src/services/live/liveActionService';
@@ -6,7 +7,9 @@ import { applySession } from '../../src/services/live/liveApplyService';
 import { endGame } from '../../src/services/live/liveClockService';
 import { getLiveSetup } from '../../src/services/live/liveQueryService';
 import { startSession } from '../../src/services/live/liveSessionService';
+import { savePacket } from '../../src/services/packetService';
 import { deletePlayer, savePlayer } from '../../src/services/playerService';
+import { createBlankPlay, renamePlay, savePlaySteps } from '../../src/services/playService';
 import { seedGame, seedTeam } from './factories';
 
 /** One-pixel images of different colours. */
@@ -15,8 +18,6 @@ export const IMAGES_BY_NAME = {
   'logo.png': 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4WSwGAAPrAYPijIcLAAAAAElFTkSuQmCC',
   'trophy.png': 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGMQSzUBAAFEALBsWfmKAAAAAElFTkSuQmCC',
 };
-
-const CONTACT_FIELDS = { relation: 'Parent', phone: '555-0100', email: '' };
 
 const PLAY_STEP = {
   order: 0,
@@ -32,31 +33,6 @@ const PLAY_STEP = {
       ],
     },
   ],
-};
-
-const RECORDS_BY_COLLECTION = {
-  contacts: [
-    { id: 'dana', name: 'Dana Grant', ...CONTACT_FIELDS, sourceDeviceId: null },
-    { id: 'lee', name: 'Lee Grant', ...CONTACT_FIELDS, sourceDeviceId: null },
-  ],
-  contactLinks: ['dana', 'lee'].map((contactId, priority) =>
-    createContactLink({ ownerType: 'player', ownerId: 'grant', contactId, priority }),
-  ),
-  awards: [
-    {
-      id: 'mvp',
-      title: 'Most valuable player',
-      date: '2027-04-01',
-      ownerType: 'player',
-      ownerId: 'grant',
-      notes: '',
-      imageUris: ['trophy.png'],
-    },
-  ],
-  plays: [
-    { id: 'dodge', createdAt: 1, name: 'Alley dodge', templateId: null, fieldType: 'mensHalf', steps: [PLAY_STEP] },
-  ],
-  packets: [{ id: 'packet', createdAt: 1, name: 'Northgate plan', gameId: 'applied', playIds: ['dodge'] }],
 };
 
 /** Starts a session for `gameId` with the default setup. Resolves to its id. */
@@ -81,6 +57,26 @@ async function seedOpenGame(context, team) {
   await recordAction(context, sessionId, { action: 'theirGoal' });
   await undoAction(context, sessionId);
   return sessionId;
+}
+
+async function seedContactsAndAward(context) {
+  const ownerRef = { ownerType: 'player', ownerId: 'grant' };
+  await saveContact(context, { id: 'dana', name: 'Dana Grant', relation: 'Mother', phone: '555-0100', ownerRef });
+  await saveContact(context, { id: 'lee', name: 'Lee Grant', email: 'lee@example.com', ownerRef });
+  await saveAward(context, {
+    id: 'mvp',
+    title: 'Most valuable player',
+    date: '2027-04-01',
+    ...ownerRef,
+    imageUris: ['trophy.png'],
+  });
+}
+
+async function seedTactics(context) {
+  await createBlankPlay(context, { id: 'dodge', fieldType: 'mensHalf' });
+  await renamePlay(context, 'dodge', 'Alley dodge');
+  await savePlaySteps(context, 'dodge', [PLAY_STEP]);
+  await savePacket(context, { id: 'packet', name: 'Home opener', gameId: 'applied', playIds: ['dodge'] });
 }
 
 /**
@@ -112,8 +108,7 @@ export async function seedEveryCollection(context) {
     date: '2027-03-27',
     lines: [{ playerId: 'grant', goals: 4, shots: 3 }],
   });
-  await context.store.runTransaction(Object.keys(RECORDS_BY_COLLECTION), (transaction) => {
-    for (const [name, records] of Object.entries(RECORDS_BY_COLLECTION)) records.forEach(transaction[name].putRecord);
-  });
+  await seedContactsAndAward(context);
+  await seedTactics(context);
   return seedOpenGame(context, team);
 }
