@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { createBackup } from '../../services/backup/backupService';
@@ -19,14 +20,16 @@ const buildFilePrompt = (fileNumber, fileCount) => ({
   confirmLabel: `Share file ${fileNumber}`,
 });
 
-/** Returns `{ shareBackup, progress }`. `shareBackup()` writes a backup and passes each file to the share sheet. */
+/** Returns `{ shareBackup, progress, wasShared }`. `shareBackup()` writes a backup and shares each of its files. */
 export function useCreateBackup() {
   const context = useServiceContext();
   const { requestConfirmation } = useDialogs();
   const lastBackupTime = useLastBackupTime();
   const [progress, trackProgress] = useProgress();
+  const [wasShared, setWasShared] = useState(false);
 
   const [shareBackup] = useAsyncAction(async () => {
+    setWasShared(false);
     const { paths, createdAt, omissions } = await trackProgress((onProgress) => createBackup(context, { onProgress }));
     const omissionsText = describeOmissions(omissions);
     if (omissionsText && !(await requestConfirmation(buildIncompletePrompt(omissionsText)))) return;
@@ -35,10 +38,11 @@ export function useCreateBackup() {
       if (paths.length > 1 && !(await requestConfirmation(buildFilePrompt(index + 1, paths.length)))) return;
       await shareExport(context, path);
     }
+    setWasShared(true);
     // Records that may yet be recovered are not in this backup, so it does not count as the last one.
     const lacksRecoverableRecords = omissions.unreadableCollections.length > 0 || omissions.blockedEntryCount > 0;
     if (!lacksRecoverableRecords) await lastBackupTime.saveValue(createdAt);
   });
 
-  return { shareBackup, progress };
+  return { shareBackup, progress, wasShared };
 }

@@ -15,22 +15,22 @@ import { readBackup } from '../../services/backup/backupReader';
 import { ImportReview } from './ImportReview';
 
 function CreateBackupPanel() {
-  const { shareBackup, progress } = useCreateBackup();
+  const { shareBackup, progress, wasShared } = useCreateBackup();
   return (
     <Panel title="Back up">
-      <Typography color="muted">
-        Puts every record and image in a file. Save it somewhere off this device, such as a drive or a computer.
-      </Typography>
+      <Typography color="muted">Puts every record and image in a file, to keep on a drive or a computer.</Typography>
       <Notice
         tone="neutral"
         icon="lock"
-        message="A backup includes your contacts and private notes. Share it only with people you trust."
+        message="It includes your contacts and private notes, so share it with care."
       />
       {progress === null ? (
         <Button label="Back up now" icon="backup" onPress={shareBackup} />
       ) : (
         <ProgressBar label="Writing the backup" fraction={progress} />
       )}
+      {/* Neither platform reports a cancelled share, so the app cannot tell whether the file was saved. */}
+      {wasShared && <Notice tone="success" message="Backup made. If you did not save or send it, back up again." />}
     </Panel>
   );
 }
@@ -45,9 +45,7 @@ function ChooseBackupPanel({ onBackupRead }) {
 
   return (
     <Panel title="Import">
-      <Typography color="muted">
-        Adds a backup’s records to the ones here, and deletes nothing. You see what will change first.
-      </Typography>
+      <Typography color="muted">Merges a backup into your records, after a preview. Nothing is deleted.</Typography>
       {progress === null ? (
         <Button variant="tinted" label="Choose backup file" icon="import" onPress={chooseBackup} />
       ) : (

@@ -16,7 +16,7 @@ function parseJson(text) {
     return JSON.parse(text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text);
   } catch {
     throw new ValidationError(
-      'This file is not a Creasebook backup, or it was cut short or altered: it is not valid JSON in UTF-8.',
+      'This file is not a Creasebook backup, or it was cut short or changed by another app. Choose the original file.',
     );
   }
 }
