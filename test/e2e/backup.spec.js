@@ -112,3 +112,17 @@ test('Backup: one made while a collection is unreadable says what it lacks', asy
   expect(name).toMatch(/-incomplete\.json$/);
   await expect(getVisibleText(page, 'No backup yet')).toBeVisible();
 });
+
+test.describe('in Auckland', () => {
+  test.use({ timezoneId: 'Pacific/Auckland' });
+
+  test('Backup: a game saved at 23:30 on April 10 in Los Angeles is imported as April 10', async ({ page }) => {
+    const source = await seedGames(createTestContext({ startTimeMs: Date.parse('2026-04-10T23:30-07:00') }), [1]);
+    await saveGame(source, { id: 'game1', date: '2026-04-10' });
+    await openBackupScreen(page);
+    await chooseBackupFile(page, await exportBackupText(source));
+    for (const buttonName of ['Import', 'Done', 'Back']) await pressButton(page, buttonName);
+    await openTab(page, 'Game');
+    await expect(getButton(page, /^Rival 1, /)).toContainText('Apr 10');
+  });
+});

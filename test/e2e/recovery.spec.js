@@ -33,7 +33,7 @@ const SCREENS_BY_COLLECTION = {
   games: { openScreen: (page) => openTab(page, 'Game'), controlName: GAME_CARD_NAME },
   statLines: GAME_DETAIL,
   gameEvents: GAME_DETAIL,
-  liveSessions: { openScreen: (page) => pressButton(page, 'Live Scoring'), controlName: /Lakeview/ },
+  liveSessions: { openScreen: (page) => pressButton(page, 'Live Scoring'), controlName: 'New Live Game' },
   liveActions: LIVE_SCREEN,
   plays: { openScreen: (page) => openTab(page, 'Tactics'), controlName: /^Alley dodge/ },
   packets: { openScreen: openPackets, controlName: /^Home opener/ },
