@@ -182,6 +182,14 @@ const LISTS = {
     '#7',
     'LSM',
   ],
+  'two players side by side': ["00 José Reyes G    0 Sam O'Neil A", '7 Eli van der Berg LSM'],
+  'a greeting and a signature': [
+    'Here is the list for Saturday:',
+    '００ José Reyes G',
+    "0Sam O'Neil* A",
+    '7 Eli van der Berg LSM',
+    'Sent from my phone',
+  ],
   'everyone on one line': ["00 José Reyes G, 0 Sam O'Neil A and 7 Eli van der Berg LSM"],
 };
 
@@ -202,6 +210,7 @@ test.each([
   ['22 Grant A', '22||Grant|attack'],
   ['22 Miles Grant Jr. M', '22|Miles|Grant Jr.|midfield'],
   ['22 Miles Grant, III', '22|Miles|Grant III|'],
+  ['4 Ava Lund M/C', '4|Ava|Lund|midfield'],
   ['9 JR Boyd', '9|JR|Boyd|'],
   ['9 Kevin So', '9|Kevin|So|'],
   ['9 Van Boyd', '9|Van|Boyd|'],
@@ -220,6 +229,18 @@ test.each([
 
 test('reads bare "Last, First" lines', () => {
   expect(readPlayers('Grant, Miles', 'Ito, Kai')).toEqual(['|Miles|Grant|', '|Kai|Ito|']);
+});
+
+test('reads one line of names without spaces after the commas', () => {
+  expect(readPlayers('Miles Grant,Kai Ito,Sam Lund')).toEqual(['|Miles|Grant|', '|Kai|Ito|', '|Sam|Lund|']);
+});
+
+test('skips an age group’s title above bare names', () => {
+  expect(readPlayers('U14 Hawks', 'Miles Grant', 'Kai Ito')).toEqual(['|Miles|Grant|', '|Kai|Ito|']);
+});
+
+test('warns when a line holds a second name', () => {
+  expect(parseRoster('Miles Grant, Dana Lund').rows[0].warning).toContain('two names');
 });
 
 test('gives each player after an inline heading its position', () => {
@@ -270,6 +291,7 @@ test.each([
   ['a schedule with a title', 'Spring games\nGAME #;OPPONENT NAME;LOCATION\n1;East Pines;Pines Park\n2;Lakeview;Home'],
   ['a schedule with no header', '2027-04-10,East Pines,Pines Park\n2027-04-17,Lake View,Hawk Field'],
   ['a typed schedule', 'Sat 4/10 East Pines\nApr 17 at Lakeview'],
+  ['a schedule with event names', 'Name,Date,Opponent\nGame 1,4/10,East Pines'],
   ['standings', 'Team,W,L\nEast Pines,4,1\nLake View,3,2'],
   ['a list of parents', 'Parent Name,Phone\nDana Lund,202-555-0143'],
   ['jerseys without names', 'Jersey,Position\n22,A\n1,G'],

@@ -2,7 +2,8 @@ import { useStats } from '../../hooks/queries/useStats';
 import { computeTotals, NO_VALUE } from '../../models/figures';
 import { computeWinLossRecord } from '../../models/game';
 import { listHeadlineFigures } from '../../models/season/headlineFigures';
-import { RecoveryPanel } from '../layout/RecoveryPanel';
+import { RecoveryMessage } from '../layout/RecoveryPanel';
+import { DuplicateGamesNotice } from '../stats/StatsNotices';
 import { HeroCard } from '../ui/HeroCard';
 
 function listPlaceholderFigures(player) {
@@ -17,7 +18,8 @@ export function ProfileHero({ player, team, ...heroProps }) {
   return (
     <>
       <HeroCard figures={stats ? listHeadlineFigures(stats) : listPlaceholderFigures(player)} {...heroProps} />
-      {error && <RecoveryPanel error={error} onRetry={refetch} />}
+      {stats && <DuplicateGamesNotice duplicates={stats.duplicates} />}
+      {error && <RecoveryMessage error={error} onRetry={refetch} />}
     </>
   );
 }

@@ -25,9 +25,7 @@ function ReviewHeader({ plan, team, review, onChange }) {
     <>
       <HeroCard eyebrow="Tap a row to correct it" title={team?.name ?? 'Players with no team'} figures={figures} />
       {review.notice && <Notice tone="warning" message={review.notice} />}
-      {!review.hasHeader && (
-        <Button variant="secondary" icon="swap" label="Swap first and last names" onPress={swapAllNames} />
-      )}
+      <Button variant="secondary" icon="swap" label="Swap first and last names" onPress={swapAllNames} />
       {conflictCount > 0 && (
         <SwitchRow
           label="Replace saved details"

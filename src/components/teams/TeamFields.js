@@ -7,8 +7,8 @@ import { Panel } from '../ui/Panel';
 import { TextField } from '../ui/TextField';
 
 const DISCIPLINE_HINTS = {
-  boys: 'Scoring starts with faceoffs and penalties.',
-  girls: 'Scoring starts with draws, free positions and cards.',
+  boys: 'With faceoffs and penalties.',
+  girls: 'With draws, free positions and cards.',
 };
 
 /** The fields of a `form` on teamInputSchema. */
@@ -27,7 +27,7 @@ export function TeamFields({ form, seasonHint }) {
       </Columns>
       <TextField label="Home field" autoCapitalize="words" {...form.getFieldProps('homeField')} />
       <ChoiceChips
-        label="Plays the"
+        label="Rules"
         hint={DISCIPLINE_HINTS[form.values.discipline]}
         options={toOptions(DISCIPLINE_LABELS)}
         {...form.getFieldProps('discipline')}

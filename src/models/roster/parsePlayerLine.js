@@ -2,20 +2,20 @@ import { hasSurnamePrefix, isNameSuffix, splitFullName, splitWords } from './ros
 import { isEmptyValue, parsePosition } from './rosterValues';
 
 const FIELD_BREAK = ' | ';
-const BULLET = /^[^\p{L}\p{N}#№"“(]+/u;
-const EMOJI = /[\u2600-\u27bf\u2b50\u{1f000}-\u{1faff}]|\ufe0f|\u200d/gu;
+const BULLET = /^[^\p{L}\p{N}#"“(]+/u;
 const PHONE_NUMBER = /\(?\b\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b/g;
 const LABELLED_NUMBER = /\b(grade|gr|age|class of)[.:]? ?\d+|\b\d+ ?(lbs?|kg|cm)\b\.?/gi;
-const MARKED_JERSEY = /(?:#|№|\b(?:no|number|jersey)\b[.:]?) ?#?(\d{1,3})(?!\d)/i;
-const LEADING_JERSEY = /^(\d{1,3})[.):–—-]+(?!\d)/;
+const MARKED_JERSEY = /(?:#|\b(?:no|number|jersey)\b[.:]?) ?#?(\d{1,3})(?!\d)/i;
+const LEADING_JERSEY = /^(\d{1,3})(?:[.):–—-]+(?!\d)|(?=\p{Lu}\p{Ll}))/u;
 const BARE_JERSEY = /(?:^|[\s,;|:([]|(?<=\p{L}{2})[–—-])(\d{1,3})(?:\.0?)?(?=$|[\s,;|)\]])/u;
 const QUOTED_LINE = /^"([^"]*)"$/;
 const FIRST_NAME_WITH_NICKNAME = /^([\s|]*\p{L}+) \(\p{L}+\)(?= \p{L})/u;
-const FIELD_SEPARATOR = /[|;:()[\]•·–—]|\s[-/]+\s|\s-|-\s/;
+const FIELD_SEPARATOR = /[|;:()[\]•·–—]|\s[-/]+\s|\s-|-\s| and | & /;
 const NAME_PART_SEPARATOR = /[,\t]| {2,}/;
 const DOTTED_INITIAL = /^(.\.)+$/;
 const SCHOOL_CLASS = /^(fr|so|jr|sr|gr|fy|soph|freshman|sophomore|junior|senior)\.?$/i;
 const REMARK = /^(c|capt\.?|captain|co-captain|lefty|righty)$/i;
+const MAX_PARSED_LENGTH = 200;
 const MAX_POSITION_WORD_COUNT = 4;
 
 /** Whether `line` gives a school class that cannot be a name suffix, which shows that "Jr." and "Sr." are classes too. */
@@ -88,7 +88,7 @@ function splitNameText(nameText, isLastNameFirst) {
  */
 export function parsePlayerLine(line, { hasSchoolClasses = false, isLastNameFirst = false } = {}) {
   const cleanedLine = line
-    .replace(EMOJI, '')
+    .slice(0, MAX_PARSED_LENGTH)
     .replace(BULLET, '')
     .replace(QUOTED_LINE, '$1')
     .replace(PHONE_NUMBER, FIELD_BREAK)

@@ -13,6 +13,8 @@ const NO_NAMES_MESSAGE =
 const MAX_SOURCE_TEXT_LENGTH = 120;
 const UNDECODED_CHARACTER = /[\0\ufffd]/;
 const INVISIBLE_CHARACTER = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const EMOJI = /[\u2600-\u27bf\u2b50\u{1f000}-\u{1faff}]|\ufe0f|\u200d/gu;
+const CAPTAIN_MARK = /\((c|capt\.?|captain)\)|\*/gi;
 const STAFF_HEADING = /^(coaches|(coaching |team |support )?staff|coaches (and|&) staff|managers|parents)$/i;
 const PLAYERS_HEADING = /\b(players|athletes|roster|varsity|jv)\b/i;
 const SUMMARY_START = /^((grand |sub)?totals?\b|count\b|average\b|page \d|\d+ (players|athletes|rows|records)\b)/i;
@@ -21,14 +23,16 @@ const DATE_START =
 const JSON_OR_HTML = /[{}]|":|<\/?[a-z]+[ >]/;
 const HEADING_TEXT = /\b(lacrosse|lax)\b|:$|^\S+ \d{4}$/i;
 const TITLE_WORD =
-  /\b(rosters?|varsity|jv|team|season|school|boys|girls|players|athletes|exported|generated|printed|updated|report|notes?|thanks)\b/i;
+  /\b(rosters?|varsity|jv|team|season|school|boys|girls|players|athletes|exported|generated|printed|updated|report|notes?|thanks|sent from)\b/i;
 
-/** Removes what no reader needs: invisible characters, blank rows, ruled lines and Excel's "sep=" line. */
+/** Removes what no reader needs: invisible characters, decorations, blank rows, ruled lines and Excel's "sep=" line. */
 function cleanText(text) {
   return text
-    .normalize('NFC')
+    .replaceAll('´', '’')
+    .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER, '')
-    .replace(/[\u00a0\u2007\u2009\u202f]/g, ' ')
+    .replace(EMOJI, '')
+    .replace(CAPTAIN_MARK, '')
     .split(/[\r\n\u2028\u2029]+/)
     .filter((line) => /[\p{L}\p{N}"]/u.test(line) && !/^(sep=.|(""\W?)+)$/i.test(line))
     .join('\n');
@@ -42,7 +46,8 @@ function namesPlayer({ sourceText, fields, hasHeader, isTitle }) {
   if (hasHeader) return !HEADING_TEXT.test(name);
   const isBareName = fields.jerseyText === '' && fields.position === null;
   const isHeading = TITLE_WORD.test(sourceText) || HEADING_TEXT.test(sourceText);
-  return !DATE_START.test(sourceText) && !JSON_OR_HTML.test(sourceText) && !(isBareName && isHeading);
+  const isScheduleLine = fields.position === null && DATE_START.test(sourceText);
+  return !isScheduleLine && !JSON_OR_HTML.test(sourceText) && !(isBareName && isHeading);
 }
 
 function getSkipReason(candidate, isInStaffSection) {
@@ -57,7 +62,7 @@ function buildRows(candidates) {
   let section = { position: null, isStaff: false };
   return candidates.flatMap((candidate, index) => {
     const { sourceText, fields, warnings = [] } = candidate;
-    const heading = sourceText.replace(/\(\d+\)|[:*=#]/g, '').trim();
+    const heading = sourceText.replace(/\(\d+\)|[:=#]/g, '').trim();
     if (parsePosition(heading) || STAFF_HEADING.test(heading)) {
       section = { position: parsePosition(heading), isStaff: STAFF_HEADING.test(heading) };
       return [];
@@ -77,7 +82,7 @@ function buildRows(candidates) {
 
 /**
  * Reads a roster from a delimited table or from typed lines, or throws a ValidationError. Returns
- * `{ rows, notice, hasHeader }`. Each row is `{ id, sourceText, fields, warning, skipReason }`, where `skipReason` is
+ * `{ rows, notice }`. Each row is `{ id, sourceText, fields, warning, skipReason }`, where `skipReason` is
  * null for a player. `notice` names a guess that applies to the whole text.
  */
 export function parseRoster(text) {
@@ -87,5 +92,5 @@ export function parseRoster(text) {
   const { candidates, notice } = readRosterTable(cleanedText) ?? readRosterList(cleanedText);
   const rows = buildRows(candidates);
   if (rows.every((row) => row.skipReason !== null)) throw new ValidationError(NO_NAMES_MESSAGE);
-  return { rows, notice, hasHeader: candidates.some((candidate) => candidate.hasHeader) };
+  return { rows, notice };
 }

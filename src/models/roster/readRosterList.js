@@ -1,19 +1,24 @@
+import { ValidationError } from '../errors';
 import { mentionsSchoolClass, parsePlayerLine } from './parsePlayerLine';
 import { isColumnLabel } from './rosterHeaders';
 import { assertRosterRowCount } from './rosterLimits';
+import { hasSurnamePrefix } from './rosterNames';
 import { mentionsStaff, parseJersey, parsePosition } from './rosterValues';
 
 const LIST_NUMBER = /^(\d{1,4})[.)]\s*/;
-const MAX_PLAYER_LINE_LENGTH = 300;
+const MAX_LINE_LENGTH = 5000;
+// The last alternative separates two columns of a printed programme.
+const PLAYER_SEPARATOR = /[,;]| and | & |(?:\t| {2})(?=#?\d{1,3} \p{L})/u;
+const LONG_LINE_MESSAGE = 'A line is too long to hold player names. Put one player on each line.';
 const LIST_NUMBER_NOTICE = 'The lines are numbered 1, 2, 3…, so those were not taken as jerseys. Write a jersey as #1.';
 
-const parseLine = (line, options) => parsePlayerLine(line.slice(0, MAX_PLAYER_LINE_LENGTH), options);
+const hasJerseyField = ({ fields }) => fields.jerseyText !== '';
 
 /** A table copied from a web page can arrive with one cell per line. Rejoins each player's cells. */
 function joinCellLines(lines) {
   const jerseyIndexes = lines.flatMap((line, index) => (parseJersey(line) === null ? [] : [index]));
   if (jerseyIndexes.length < 2) return lines;
-  const isJerseyFirst = lines.slice(jerseyIndexes.at(-1) + 1).some((line) => parseLine(line).firstName !== '');
+  const isJerseyFirst = lines.slice(jerseyIndexes.at(-1) + 1).some((line) => parsePlayerLine(line).firstName !== '');
   const startIndexes = jerseyIndexes.map((index) => (isJerseyFirst ? index : Math.max(0, index - 1)));
   const playerLines = startIndexes.map((startIndex, index) =>
     lines.slice(startIndex, startIndexes[index + 1]).join(' | '),
@@ -27,17 +32,34 @@ function splitInlineList(line) {
   const heading = line.includes(':') && (parsePosition(prefix) || mentionsStaff(prefix)) ? `${prefix}:` : '';
   const items = line
     .slice(heading.length)
-    .split(/[,;]| and | & /)
+    .split(PLAYER_SEPARATOR)
     .filter((item) => item.trim() !== '');
   const namesPlayer = ({ firstName, lastName, jerseyText }) =>
     lastName !== '' && (firstName !== '' || jerseyText !== '');
-  const hasJersey = (item) => parseLine(item).jerseyText !== '';
+  const hasJersey = (item) => parsePlayerLine(item).jerseyText !== '';
   // Two bare names could be one "Garcia Lopez, Ana Maria".
   const isList = items.length > 2 || (items.length === 2 && (heading !== '' || items.every(hasJersey)));
   if (!isList) return [line];
-  assertRosterRowCount(items.length);
-  const isUniform = items.every((item) => namesPlayer(parseLine(item)) && hasJersey(item) === hasJersey(items[0]));
+  const isUniform = items.every(
+    (item) => namesPlayer(parsePlayerLine(item)) && hasJersey(item) === hasJersey(items[0]),
+  );
   return isUniform ? items.map((item) => `${heading} ${item.trim()}`.trim()) : [line];
+}
+
+function holdsTwoNames(line) {
+  const items = line.split(PLAYER_SEPARATOR).map((item) => item.trim());
+  const isFullName = (item) => !hasSurnamePrefix(item) && !/\d/.test(item) && parsePlayerLine(item).firstName !== '';
+  return items.length === 2 && items.every(isFullName);
+}
+
+/** Counts the lines above the first jersey, such as the team's name, if most of the list has jerseys. */
+function countTitleLines(candidates) {
+  const firstJerseyIndex = candidates.findIndex(hasJerseyField);
+  const jerseyCount = candidates.filter(hasJerseyField).length;
+  if (jerseyCount > 0 && jerseyCount > firstJerseyIndex) return firstJerseyIndex;
+  // "U14 Hawks" or "Hawks 2031" is a title, unless the players' lines hold such numbers too.
+  const hasOtherNumber = (candidate) => /\d/.test(candidate.sourceText) && !hasJerseyField(candidate);
+  return candidates.length > 1 && candidates.findLastIndex(hasOtherNumber) === 0 ? 1 : 0;
 }
 
 function hasListNumbers(lines) {
@@ -50,6 +72,7 @@ function hasListNumbers(lines) {
 export function readRosterList(text) {
   const sourceLines = text.split('\n').map((line) => line.trim());
   assertRosterRowCount(sourceLines.length);
+  if (sourceLines.some((line) => line.length > MAX_LINE_LENGTH)) throw new ValidationError(LONG_LINE_MESSAGE);
   const lines = joinCellLines(sourceLines.filter((line) => !isColumnLabel(line))).flatMap(splitInlineList);
   assertRosterRowCount(lines.length);
 
@@ -61,19 +84,17 @@ export function readRosterList(text) {
   const isNumbered = hasListNumbers(lines);
   const candidates = lines.map((line) => ({
     sourceText: line,
-    fields: { ...parseLine(isNumbered ? line.replace(LIST_NUMBER, '') : line, options), hand: null },
+    fields: { ...parsePlayerLine(isNumbered ? line.replace(LIST_NUMBER, '') : line, options), hand: null },
+    warnings: holdsTwoNames(line) ? ['Only the first of two names on this line was read.'] : [],
     isStaff: mentionsStaff(line) && !/^#?\d/.test(line),
   }));
 
-  // Lines without a jersey above a list that otherwise has them are titles, such as the team's name.
-  const hasJersey = ({ fields }) => fields.jerseyText !== '';
-  const firstJerseyIndex = candidates.findIndex(hasJersey);
-  const titleCount = candidates.filter(hasJersey).length > firstJerseyIndex ? firstJerseyIndex : 0;
+  const titleCount = countTitleLines(candidates);
   return {
     candidates: candidates.map((candidate, index) => ({
       ...candidate,
       isTitle: index < titleCount && candidate.fields.position === null,
     })),
-    notice: isNumbered && firstJerseyIndex === -1 ? LIST_NUMBER_NOTICE : null,
+    notice: isNumbered && !candidates.some(hasJerseyField) ? LIST_NUMBER_NOTICE : null,
   };
 }

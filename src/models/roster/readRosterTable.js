@@ -10,10 +10,13 @@ import { isEmptyValue, mentionsStaff, parseHand, parseJersey, parsePosition, par
 // The comma is last because it also occurs inside "Last, First".
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_RECORD_COUNT = 20;
+const SAMPLE_CELL_COUNT = 8;
+const MAX_COLUMN_COUNT = 500;
 const MAX_CELL_LENGTH = 200;
 const NO_NAME_COLUMN_MESSAGE =
   'This table has no column of player names. Head one column “Name”, or two columns “First name” and “Last name”.';
 const NAME_ORDER_NOTICE = 'No header says which column holds the first names. Check their order.';
+const NAME_COLUMN_NOTICE = 'No header says which column holds the players. The first column of names was read.';
 
 const listFilledCells = (cells) => cells.filter((cell) => cell !== '');
 
@@ -23,7 +26,9 @@ function parseRecords(text, delimiter, maxRecordCount) {
   // A quote opens a field only if no space precedes it.
   const unpaddedText = text.replaceAll(`${delimiter} "`, `${delimiter}"`);
   const { data, errors } = Papa.parse(unpaddedText, { delimiter, newline: '\n', preview: maxRecordCount });
-  const records = data.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim().slice(0, MAX_CELL_LENGTH)));
+  const records = data.map((cells) =>
+    cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH)),
+  );
   const quoteError = errors.find((error) => error.type === 'Quotes');
   return {
     records,
@@ -38,7 +43,7 @@ function parseRecords(text, delimiter, maxRecordCount) {
 
 // Data can resemble a header in one cell, such as the role "Player", but not in half of them.
 function isHeaderRecord(cells) {
-  const filledCells = listFilledCells(cells);
+  const filledCells = listFilledCells(cells).slice(0, SAMPLE_CELL_COUNT);
   if (filledCells.some(parseJersey)) return false;
   return filledCells.filter(isColumnLabel).length >= Math.max(2, filledCells.length / 2);
 }
@@ -84,7 +89,7 @@ function joinSplitName(cells, { columns, header }) {
 
 function readRecord(sourceCells, section) {
   const cells = joinSplitName(sourceCells, section);
-  const getCell = (field) => cells[section.columns[field]] ?? '';
+  const getCell = (field) => cells[section.columns[field]]?.replace(/\s+/g, ' ') ?? '';
   const getValue = (field) => (isEmptyValue(getCell(field)) ? '' : getCell(field));
 
   const name = readName({
@@ -120,20 +125,28 @@ function readHeadedRecords(records, headerIndex) {
   });
 }
 
+/** Whether the delimiter is only punctuation, as in "Grant, Miles", "22 Grant, Miles" or one line of several names. */
+function isTypedList(records, { text, delimiter }) {
+  const hasJerseyInName = records.some((cells) => /^#?\d{1,3} \p{L}/u.test(cells[0]));
+  return records.length === 1 || hasJerseyInName || (delimiter === ',' && !/,\S/.test(text));
+}
+
+function getGuessNotice(columns) {
+  if ('firstName' in columns) return NAME_ORDER_NOTICE;
+  return columns.jersey === undefined && columns.position === undefined ? NAME_COLUMN_NOTICE : null;
+}
+
 function readHeaderlessRecords(records, { text, delimiter }) {
-  const dataRecords = records.filter(hasSeveralCells);
-  if (dataRecords.some(isHeaderRecord) || isColumnLabel(dataRecords[0][0]))
-    throw new ValidationError(NO_NAME_COLUMN_MESSAGE);
+  const dataRecords = records.filter(hasSeveralCells).slice(0, SAMPLE_RECORD_COUNT);
+  const startsWithLabel = isColumnLabel(dataRecords[0][0]) && !dataRecords[0].some(parseJersey);
+  if (startsWithLabel || dataRecords.some(isHeaderRecord)) throw new ValidationError(NO_NAME_COLUMN_MESSAGE);
 
   const columns = inferColumns(dataRecords);
-  // In "Grant, Miles" or "22 Grant, Miles" the comma belongs to the name, so the text is a list.
-  const isList = columns?.jersey === undefined && delimiter === ',' && !/,\S/.test(text);
-  const hasJerseyInName = dataRecords.some((cells) => /^#?\d{1,3} \p{L}/u.test(cells[0]));
-  if (!columns || isList || (hasJerseyInName && columns.jersey === undefined)) return null;
+  if (!columns || (columns.jersey === undefined && isTypedList(dataRecords, { text, delimiter }))) return null;
   const titleCount = records.indexOf(dataRecords[0]);
   return {
     candidates: records.map((cells, index) => ({ ...readRecord(cells, { columns }), isTitle: index < titleCount })),
-    notice: 'firstName' in columns ? NAME_ORDER_NOTICE : null,
+    notice: getGuessNotice(columns),
   };
 }
 

@@ -11,12 +11,23 @@ const LABELS_BY_FIELD = {
   ],
   jersey: [
     ...['jerseynumber', 'jerseyno', 'jerseynum', 'uniformnumber', 'uniformno', 'shirtnumber', 'shirtno'],
-    ...['homejerseynumber', 'homejersey', 'homenumber', 'pinnienumber', 'pinnynumber', 'sweaternumber'],
+    ...['homejerseynumber', 'homejersey', 'homenumber', 'pinnienumber', 'pinnynumber', 'sweaternumber', 'rosternumber'],
     ...['jersey', 'number', 'no', 'num', 'nr', 'nbr', 'numero', 'uniform', 'uni', 'pinnie'],
   ],
-  position: ['position', 'positions', 'pos', 'posn', 'primaryposition', 'position1', 'pos1', 'preferredposition'],
+  position: [
+    'position',
+    'positions',
+    'pos',
+    'posn',
+    'primaryposition',
+    'position1',
+    'pos1',
+    'preferredposition',
+    'lacrosseposition',
+  ],
   hand: ['hand', 'handed', 'handedness', 'dominanthand', 'stronghand', 'stickhand', 'shoots', 'lr'],
   role: ['teamrole', 'role', 'roles', 'rostertype', 'usertype', 'type', 'title'],
+  opponent: ['opponent', 'opponentname'],
   nonPlayerFlag: ['nonplayer', 'isnonplayer', 'isstaff', 'iscoach'],
 };
 
@@ -26,14 +37,14 @@ const LABEL_WORDS = new Set(
     'name names first last full player athlete participant student jersey uniform number num position positions pos ' +
       'hand role title team grade gr class cl year yr grad age height ht weight wt hometown high school size gender ' +
       'parent guardian contact email phone cell address city state birth dob id date day start end time game event ' +
-      'opponent venue location field home away result score notes status item amount wins losses',
+      'week when where versus vs opponent venue location field home away result score notes status item amount wins losses',
   ),
 );
 
 const listLabelWords = (text) =>
   normalizeText(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/\(.*\)/, '')
-    .replace(/#|№/g, ' number ')
+    .replace(/#/g, ' number ')
     .split(/[^a-z0-9]+/)
     .filter(Boolean);
 
@@ -60,7 +71,11 @@ export function mapHeaderColumns(cells) {
   return columns;
 }
 
-export const hasNameColumn = (columns) => ['firstName', 'lastName', 'fullName'].some((field) => field in columns);
+export function hasNameColumn(columns) {
+  // In a schedule, "Name" is the event's.
+  const isSchedule = 'opponent' in columns && !('jersey' in columns);
+  return !isSchedule && ['firstName', 'lastName', 'fullName'].some((field) => field in columns);
+}
 
 /** Whether `text` consists of words that label columns, in a roster or in another table that coaches keep. */
 export function isColumnLabel(text) {

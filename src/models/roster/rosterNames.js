@@ -3,7 +3,6 @@ const SURNAME_PARTICLE =
 const SURNAME_PREFIX = /^(o['’]|mc)\p{L}/iu;
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const NAME_TEXT = /^["“'’‘]?\p{L}[\p{L}\p{M}'’‘`"“”.,() -]*$/u;
-const CAPTAIN_MARK = /\((c|capt\.?|captain)\)|\*/gi;
 const MAX_NAME_WORD_COUNT = 6;
 
 export const splitWords = (text) => text.split(' ').filter(Boolean);
@@ -26,7 +25,7 @@ function splitNameWords(words) {
 
 /** Splits "Eli van der Berg Jr." or "van der Berg, Eli" into `{ firstName, lastName }`. One word is a last name. */
 export function splitFullName(text) {
-  const parts = text.replace(CAPTAIN_MARK, '').split(',').map(splitWords);
+  const parts = text.split(',').map(splitWords);
   // "JR" is also a first name, so a suffix needs two other words beside it.
   const suffix = parts.flat().length > 2 ? parts.flat().slice(1).find(isNameSuffix) : undefined;
   const [firstPart = [], ...otherParts] = parts

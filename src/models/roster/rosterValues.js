@@ -7,9 +7,9 @@ const indexAliases = (aliasesByValue) =>
   );
 
 const POSITIONS = indexAliases({
-  attack: 'a at att atk attk attack attacker attackman attackmen lowattack attackwing offense offence',
+  attack: 'a att atk attk attack attacker attackman attackmen lowattack attackwing offense offence',
   midfield:
-    'm mf mid middie middy midi midfield midfielder dm ssdm ssm dmid dmiddie omid defmid defensivemid ' +
+    'm mf center centre mid middie middy midi midfield midfielder dm ssdm ssm dmid dmiddie omid defmid defensivemid ' +
     'defensivemiddie defensivemidfield defensivemidfielder offensivemidfield offensivemidfielder ' +
     'shortstickmidfield shortstickdefensivemidfield shortstickdefensivemidfielder',
   defense:
@@ -22,8 +22,8 @@ const POSITIONS = indexAliases({
 
 // Elsewhere these could be a surname, an initial or a captain's mark.
 const COLUMN_ONLY_POSITIONS = indexAliases({
-  attack: 'f o aw forward home firsthome secondhome thirdhome',
-  midfield: 'c t center centre wing transition',
+  attack: 'at f o aw forward home firsthome secondhome thirdhome',
+  midfield: 'c t wing transition',
   defense: 'dw point pole close',
   faceoff: 'dc ds',
 });
@@ -37,7 +37,7 @@ const HANDS = indexAliases({
 const POSITION_SEPARATOR = /[/\\,;&+|()-]| (?:or|and) /i;
 const EMPTY_VALUE = /^(|[-–—?.#]+|#?n\/?a|tb[ad]|none|null|nan|unknown|unassigned|undecided)$/i;
 // Spreadsheets write 18 as 18.0, and keep the zeros of 00 as '00 or ="00".
-const JERSEY = /^(?:="|')?(?:#|no\.?|№)? ?(\d{1,3})(?:[.,]0*)?"?$/i;
+const JERSEY = /^(?:="|')?(?:#|no\.?)? ?(\d{1,3})(?:[.,]0*)?"?$/i;
 // After another word, "Parent" is a surname.
 const STAFF_WORD =
   /\b(coach(es|ing)?|staff|managers?|mgr|trainers?|(?<![a-z] )parents?|guardians?|volunteers?|admin(istrator)?s?|directors?|assistants?|asst|statisticians?|scorekeepers?|coordinators?|team (mom|dad|parent)|non.?players?)\b/i;
@@ -55,7 +55,7 @@ export function parsePosition(text) {
   const positions = text
     .split(POSITION_SEPARATOR)
     .filter((part) => part.trim() !== '')
-    .map((part) => findAlias(POSITIONS, part));
+    .map((part, index) => findAlias(POSITIONS, part) ?? (index > 0 && findAlias(COLUMN_ONLY_POSITIONS, part)));
   return findAlias(POSITIONS, text) ?? (positions.every(Boolean) ? positions[0] : null) ?? null;
 }
 

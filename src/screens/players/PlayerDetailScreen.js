@@ -38,14 +38,19 @@ function PlayerProfile({ player, teams, games }) {
         title={formatFullName(player)}
         leading={<PlayerAvatar player={player} size={player.photoUri ? 80 : 56} />}
         badges={[player.hand && { label: `Hand: ${HAND_LABELS[player.hand]}`, tone: 'info' }]}
-      />
+      >
+        {games.length > 0 && (
+          <Columns>
+            <Button
+              icon="stats"
+              label="Career stats"
+              onPress={() => navigation.navigate('PlayerStats', { playerId })}
+            />
+            <PlayerShareButton playerId={playerId} />
+          </Columns>
+        )}
+      </ProfileHero>
       {player.deleted && <Notice message="This player was deleted. Past games, stats and awards keep their name." />}
-      {games.length > 0 && (
-        <Columns>
-          <Button label="Game log and career" onPress={() => navigation.navigate('PlayerStats', { playerId })} />
-          <PlayerShareButton playerId={playerId} />
-        </Columns>
-      )}
     </ProfileTabs>
   );
 }
