@@ -1,7 +1,8 @@
 import { computeTotals, defineCount, FIGURES, findKeptGameIds } from './figures';
+import { sortLinesByJersey } from './game';
 import { sumInfractions } from './gameEvent';
 import { formatDuration } from './gameFormat';
-import { comparePlayersByJersey, formatPlayerLabel } from './player';
+import { formatPlayerLabel } from './player';
 import { hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
 import { STATS } from './stats';
 
@@ -50,11 +51,9 @@ export function listFieldColumns(totals) {
  */
 export function buildBoxScore({ lines, events = [], playersById }) {
   const keptGameIds = findKeptGameIds(lines);
-  const playerLines = lines
-    .filter((line) => line.playerId)
-    .sort((left, right) => comparePlayersByJersey(playersById[left.playerId], playersById[right.playerId]));
-  const isAbsent = (line) => line.didNotPlay && !hasAnyCounter(line);
-  const shownLines = [...playerLines.filter((line) => !isAbsent(line)), ...lines.filter((line) => !line.playerId)];
+  const sortedLines = sortLinesByJersey(lines, playersById);
+  const isAbsent = (line) => line.playerId !== null && line.didNotPlay && !hasAnyCounter(line);
+  const shownLines = sortedLines.filter((line) => !isAbsent(line));
 
   function buildTable(tableLines, columns) {
     if (tableLines.length === 0) return null;
@@ -90,7 +89,7 @@ export function buildBoxScore({ lines, events = [], playersById }) {
   return {
     field: buildTable(shownLines.filter(isFieldRow), fieldColumns),
     goalkeepers: buildTable(shownLines.filter(isGoalkeeperRow), GOALKEEPER_COLUMNS),
-    absentPlayers: playerLines.filter(isAbsent).map((line) => playersById[line.playerId]),
+    absentPlayers: sortedLines.filter(isAbsent).map((line) => playersById[line.playerId]),
   };
 }
 

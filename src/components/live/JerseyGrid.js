@@ -50,7 +50,7 @@ export function JerseyGrid({ label, players, columnCount, selectedId, onPress })
 
 const useStyles = createThemedStyles((palette) => ({
   grid: { flexGrow: 1, gap: SPACING.xs },
-  row: { flexDirection: 'row', flexGrow: 1, maxHeight: 76, gap: SPACING.xs },
+  row: { flexDirection: 'row', flexGrow: 1, maxHeight: 104, gap: SPACING.xs },
   card: {
     flex: 1,
     alignItems: 'center',

@@ -14,7 +14,7 @@ export function PadButton({ label, caption, tone = 'info', textVariant = 'bodyBo
   return (
     <Touchable
       label={caption ? `${label} ${caption}` : label}
-      style={[styles.button, styles[tone], style]}
+      style={[styles.button, styles[tone], textVariant === 'bodyBold' && !caption && styles.padded, style]}
       {...touchableProps}
     >
       <Typography variant={textVariant} {...textProps}>
@@ -38,6 +38,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  padded: { paddingHorizontal: 6 },
   primary: { backgroundColor: palette.primary },
   plain: { borderColor: palette.edge, backgroundColor: palette.card },
   info: { backgroundColor: palette.infoSurface },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
+import { TOUCH_TARGET_DP } from '../../styles/tokens';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -10,7 +10,7 @@ const ROW_HEIGHT_DP = 34;
 const CAPTIONED_ROW_HEIGHT_DP = 44;
 const LABEL_WIDTH_DP = 116;
 const CHARACTER_WIDTH_DP = 8;
-const CELL_PADDING_DP = 18;
+const CELL_PADDING_DP = 16;
 
 function measureColumn(column, columnIndex, rows) {
   const characterCount = rows.reduce(
@@ -42,10 +42,23 @@ function HeaderCell({ column, sort, onSort, style }) {
   );
 }
 
-/** Scrolls sideways, with an arrow when `contentWidth` does not fit. */
-function ColumnScroller({ contentWidth, children }) {
+/** Widens the columns that fit so that they fill `availableWidth`: a half-visible 11 would read as 1. */
+function fitColumns(widths, availableWidth) {
+  let visibleCount = 0;
+  let visibleWidth = 0;
+  while (visibleCount < widths.length && visibleWidth + widths[visibleCount] <= availableWidth) {
+    visibleWidth += widths[visibleCount];
+    visibleCount += 1;
+  }
+  const extraWidth = (availableWidth - visibleWidth) / visibleCount;
+  return {
+    cellSizes: widths.map((width, index) => ({ width: index < visibleCount ? width + extraWidth : width })),
+    hasOverflow: availableWidth > 0 && visibleCount < widths.length,
+  };
+}
+
+function ColumnScroller({ hasOverflow, onChangeWidth, children }) {
   const styles = useStyles();
-  const [availableWidth, setAvailableWidth] = useState(Infinity);
   const [isAtEnd, setIsAtEnd] = useState(false);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -53,7 +66,7 @@ function ColumnScroller({ contentWidth, children }) {
   }
 
   return (
-    <View style={styles.scroller} onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.scroller} onLayout={(event) => onChangeWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -63,9 +76,9 @@ function ColumnScroller({ contentWidth, children }) {
       >
         {children}
       </ScrollView>
-      {contentWidth > availableWidth + 1 && (
+      {hasOverflow && (
         <View style={styles.scrollCue}>
-          <Glyph name={isAtEnd ? 'back' : 'forward'} size={18} color="link" />
+          <Glyph name={isAtEnd ? 'back' : 'forward'} size={14} color="link" />
         </View>
       )}
     </View>
@@ -83,10 +96,11 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
   // The label column and the scrolling columns are separate views, so both need the same explicit heights.
   const rowSize = { height: (rows.some((row) => row.caption) ? CAPTIONED_ROW_HEIGHT_DP : ROW_HEIGHT_DP) * fontScale };
   const headerSize = { height: onSort ? TOUCH_TARGET_DP : 24 * fontScale };
-  const cellSizes = columns.map((column, index) => ({
-    flexGrow: 1,
-    width: Math.max(onSort ? TOUCH_TARGET_DP : 0, measureColumn(column, index, rows) * fontScale),
-  }));
+  const widths = columns.map((column, index) =>
+    Math.max(onSort ? TOUCH_TARGET_DP : 0, measureColumn(column, index, rows) * fontScale),
+  );
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const { cellSizes, hasOverflow } = fitColumns(widths, availableWidth);
 
   return (
     <View style={styles.container}>
@@ -109,7 +123,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
           </View>
         ))}
       </View>
-      <ColumnScroller contentWidth={cellSizes.reduce((sum, { width }) => sum + width, 0)}>
+      <ColumnScroller hasOverflow={hasOverflow} onChangeWidth={setAvailableWidth}>
         <View role="table" aria-label={label} style={styles.table}>
           <View role="row" style={[styles.row, headerSize]}>
             {columns.map((column, index) => (
@@ -140,10 +154,19 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
 const useStyles = createThemedStyles((palette) => ({
   container: { flexDirection: 'row' },
   scroller: { flex: 1, flexDirection: 'row' },
-  scrollCue: { marginRight: -SPACING.md, paddingTop: 3, borderLeftWidth: 1, borderLeftColor: palette.edge },
+  // Sits in the padding of the surrounding panel.
+  scrollCue: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    paddingTop: 4,
+    borderLeftWidth: 1,
+    borderLeftColor: palette.edge,
+  },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   bodyRow: { borderTopWidth: 1, borderTopColor: palette.edge },
-  cellText: { paddingRight: SPACING.xs, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  cellText: { paddingRight: 6, textAlign: 'right', fontVariant: ['tabular-nums'] },
   sortButton: { justifyContent: 'center' },
 }));

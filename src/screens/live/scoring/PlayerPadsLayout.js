@@ -14,14 +14,28 @@ export const MAX_PLAYER_PAD_COUNT = 3;
 /** Three pads of three rows each need a window this tall. In a shorter one each has two rows. */
 const NINE_ROW_MIN_HEIGHT_DP = 900;
 
-function PlayerPad({ playerId, role, discipline, isDense, isInGoal, isFreePosition, onPressButton }) {
+/** `rowCount` rearranges a pad's standard three rows. */
+const PAD_SIZES = {
+  large: { rowCount: 4, textVariant: 'heading' },
+  standard: { rowCount: null, textVariant: 'bodyBold' },
+  dense: { rowCount: 2, textVariant: 'captionBold' },
+};
+
+function getPadSize(playerCount, windowHeight) {
+  if (playerCount === 1) return PAD_SIZES.large;
+  return playerCount === MAX_PLAYER_PAD_COUNT && windowHeight < NINE_ROW_MIN_HEIGHT_DP
+    ? PAD_SIZES.dense
+    : PAD_SIZES.standard;
+}
+
+function PlayerPad({ playerId, role, discipline, size, isInGoal, isFreePosition, onPressButton }) {
   const standardRows = getPadRows({ role, discipline, hasAssistedGoal: false });
   const keys = standardRows.flat();
   const handlePress = useStableCallback((buttonKey) => onPressButton(buttonKey, playerId, keys));
   return (
     <ActionPad
-      rows={isDense ? splitIntoChunks(keys, Math.ceil(keys.length / 2)) : standardRows}
-      textVariant={isDense ? 'captionBold' : 'bodyBold'}
+      rows={size.rowCount ? splitIntoChunks(keys, Math.ceil(keys.length / size.rowCount)) : standardRows}
+      textVariant={size.textVariant}
       disabledKeys={isInGoal ? ['inGoal'] : []}
       isFreePosition={isFreePosition}
       onPress={handlePress}
@@ -33,7 +47,7 @@ function PlayerPad({ playerId, role, discipline, isDense, isInGoal, isFreePositi
 export function PlayerPadsLayout({ liveState, participants: { players, playersById }, padState, padHandlers }) {
   const { session, countersByLine, goalkeeperId } = liveState;
   const { isFreePosition, followUp } = padState;
-  const isShortWindow = useWindowDimensions().height < NINE_ROW_MIN_HEIGHT_DP;
+  const padSize = getPadSize(players.length, useWindowDimensions().height);
 
   if (followUp?.type === 'assist') {
     const teammates = players.filter((player) => player.id !== followUp.playerId);
@@ -56,7 +70,7 @@ export function PlayerPadsLayout({ liveState, participants: { players, playersBy
         playerId={player.id}
         role={session.roles[player.id]}
         discipline={session.discipline}
-        isDense={isShortWindow && players.length === MAX_PLAYER_PAD_COUNT}
+        size={padSize}
         isInGoal={player.id === goalkeeperId}
         isFreePosition={isFreePosition}
         onPressButton={padHandlers.onPressButton}
