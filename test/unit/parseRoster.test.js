@@ -239,6 +239,15 @@ test('skips an age group’s title above bare names', () => {
   expect(readPlayers('U14 Hawks', 'Miles Grant', 'Kai Ito')).toEqual(['|Miles|Grant|', '|Kai|Ito|']);
 });
 
+test('numbers without names do not absorb the players below them', () => {
+  expect(readPlayers('14', '22 Miles Grant', '18 Kai Ito', '15')).toEqual(['22|Miles|Grant|', '18|Kai|Ito|']);
+});
+
+test('keeps a player without a jersey in a table pasted one cell per line', () => {
+  const players = readPlayers('22', 'Miles Grant', '9', 'Sam Lund', 'Kai Ito', '4', 'Mia Marsh');
+  expect(players).toEqual(['22|Miles|Grant|', '9|Sam|Lund|', '|Kai|Ito|', '4|Mia|Marsh|']);
+});
+
 test('warns when a line holds a second name', () => {
   expect(parseRoster('Miles Grant, Dana Lund').rows[0].warning).toContain('two names');
 });

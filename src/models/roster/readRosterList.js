@@ -3,12 +3,15 @@ import { mentionsSchoolClass, parsePlayerLine } from './parsePlayerLine';
 import { isColumnLabel } from './rosterHeaders';
 import { assertRosterRowCount } from './rosterLimits';
 import { hasSurnamePrefix } from './rosterNames';
-import { mentionsStaff, parseJersey, parsePosition } from './rosterValues';
+import { mentionsStaff, parsePosition } from './rosterValues';
 
 const LIST_NUMBER = /^(\d{1,4})[.)]\s*/;
+const JERSEY_LINE = /^#?\d{1,2}$/;
+const MAX_CELL_LINE_COUNT = 10;
 const MAX_LINE_LENGTH = 5000;
 // The last alternative separates two columns of a printed programme.
 const PLAYER_SEPARATOR = /[,;]| and | & |(?:\t| {2})(?=#?\d{1,3} \p{L})/u;
+const TWO_NAMES_WARNING = 'Only the first of two names on this line was read.';
 const LONG_LINE_MESSAGE = 'A line is too long to hold player names. Put one player on each line.';
 const LIST_NUMBER_NOTICE = 'The lines are numbered 1, 2, 3…, so those were not taken as jerseys. Write a jersey as #1.';
 
@@ -16,14 +19,25 @@ const hasJerseyField = ({ fields }) => fields.jerseyText !== '';
 
 /** A table copied from a web page can arrive with one cell per line. Rejoins each player's cells. */
 function joinCellLines(lines) {
-  const jerseyIndexes = lines.flatMap((line, index) => (parseJersey(line) === null ? [] : [index]));
+  const jerseyIndexes = lines.flatMap((line, index) => (JERSEY_LINE.test(line) ? [index] : []));
   if (jerseyIndexes.length < 2) return lines;
-  const isJerseyFirst = lines.slice(jerseyIndexes.at(-1) + 1).some((line) => parsePlayerLine(line).firstName !== '');
-  const startIndexes = jerseyIndexes.map((index) => (isJerseyFirst ? index : Math.max(0, index - 1)));
-  const playerLines = startIndexes.map((startIndex, index) =>
-    lines.slice(startIndex, startIndexes[index + 1]).join(' | '),
-  );
-  return [...lines.slice(0, startIndexes[0]), ...playerLines];
+  const parsedLines = lines.map((line) => parsePlayerLine(line));
+  const gaps = jerseyIndexes.slice(1).map((lineIndex, index) => lineIndex - jerseyIndexes[index]);
+  // The median, so that a player with no jersey stays a separate line instead of joining the one above.
+  const cellCount = gaps.sort((left, right) => left - right)[Math.floor((gaps.length - 1) / 2)];
+  if (cellCount > MAX_CELL_LINE_COUNT || parsedLines.some((fields) => fields.firstName && fields.jerseyText))
+    return lines;
+
+  const isJerseyFirst = parsedLines.slice(jerseyIndexes.at(-1)).some((fields) => fields.firstName);
+  const startIndexes = new Set(jerseyIndexes.map((index) => (isJerseyFirst ? index : index - 1)));
+  const groups = [];
+  let groupEndIndex = 0;
+  for (const [index, line] of lines.entries()) {
+    if (startIndexes.has(index) || index >= groupEndIndex) groups.push([]);
+    if (startIndexes.has(index)) groupEndIndex = index + cellCount;
+    groups.at(-1).push(line);
+  }
+  return groups.map((cells) => cells.join(' | '));
 }
 
 /** Splits "Attack: 22 Miles Grant, 0 Sam O'Neil" into one line per player. */
@@ -85,7 +99,7 @@ export function readRosterList(text) {
   const candidates = lines.map((line) => ({
     sourceText: line,
     fields: { ...parsePlayerLine(isNumbered ? line.replace(LIST_NUMBER, '') : line, options), hand: null },
-    warnings: holdsTwoNames(line) ? ['Only the first of two names on this line was read.'] : [],
+    warnings: holdsTwoNames(line) ? [TWO_NAMES_WARNING] : [],
     isStaff: mentionsStaff(line) && !/^#?\d/.test(line),
   }));
 
