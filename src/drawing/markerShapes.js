@@ -7,7 +7,7 @@ const BASE_RADIUS = 20;
 const MAX_INNER_LABEL_LENGTH = 3;
 const CAPTION_FONT_SIZE = 21;
 const CAPTION_MAX_CHARACTER_WIDTH = CAPTION_FONT_SIZE;
-const CAPTION_EDGE_FRACTION = 0.2;
+const CAPTION_EDGE_FRACTION = 0.3;
 
 const MARKER_BUILDERS = {
   player: (colors) => ({ type: 'circle', r: BASE_RADIUS, fill: colors.player, stroke: colors.playerEdge }),

@@ -5,6 +5,8 @@ import { playInputSchema, playSchema, playStepsSchema } from '../models/schemas/
 import { parseInput, parseStoredRecord } from '../models/validation';
 import { requireRecord } from './recordLookup';
 
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+
 /** Lists the plays, newest first. They are not validated: see isValidPlay. */
 export async function listPlays({ store }) {
   const { plays } = await store.readCollections(['plays']);
@@ -21,7 +23,8 @@ export async function getPlay({ store }, playId) {
 /** Returns `baseName` plus `suffix`, truncated to the length limit and numbered if another play has that name. */
 function createUniqueName(plays, baseName, suffix = '') {
   const usedNames = new Set(plays.listAll().map((play) => play.name));
-  const formatName = (ending) => baseName.slice(0, PLAY_LIMITS.nameLength - ending.length) + ending;
+  const formatName = (ending) =>
+    baseName.slice(0, PLAY_LIMITS.nameLength - ending.length).replace(TRAILING_HIGH_SURROGATE, '') + ending;
   let name = formatName(suffix);
   for (let number = 2; usedNames.has(name); number += 1) name = formatName(`${suffix} ${number}`);
   return name;
@@ -64,18 +67,18 @@ export function duplicatePlay(context, playId) {
   });
 }
 
-function patchPlay({ store }, playId, fields) {
+function patchPlay({ store }, playId, computeFields) {
   return store.runTransaction(['plays'], ({ plays }) => {
-    requireRecord(plays, playId, 'play');
-    plays.patchRecord(playId, fields);
+    plays.patchRecord(playId, computeFields(requireRecord(plays, playId, 'play')));
   });
 }
 
-export const renamePlay = async (context, playId, name) =>
-  patchPlay(context, playId, parseInput(playInputSchema, { name }));
+export const renamePlay = (context, playId, name) =>
+  patchPlay(context, playId, () => parseInput(playInputSchema, { name }));
 
-export const savePlaySteps = async (context, playId, steps) =>
-  patchPlay(context, playId, { steps: parseInput(playStepsSchema, steps) });
+/** Replaces the play's steps with `computeSteps(storedSteps)`. */
+export const updatePlaySteps = (context, playId, computeSteps) =>
+  patchPlay(context, playId, (play) => ({ steps: parseInput(playStepsSchema, computeSteps(play.steps)) }));
 
 /** Deletes the play and removes it from every packet. */
 export function deletePlay({ store }, playId) {

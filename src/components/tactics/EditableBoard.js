@@ -8,6 +8,7 @@ import { formatPathData, getDrawingSize } from '../../drawing/fieldDrawing';
 import { buildSelectionShape, sortItemsForDrawing } from '../../drawing/stepDrawing';
 import { getStrokeAttributes } from '../../drawing/strokeShapes';
 import { createBoardGesture, EMPTY_FEEDBACK } from '../../hooks/tactics/createBoardGesture';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { getItemPoint } from '../../models/play/boardElements';
 import { addStroke, moveItem } from '../../models/play/elementEdits';
 import { STROKE_KIND_LABELS } from '../../models/play/play';
@@ -47,13 +48,20 @@ export function EditableBoard({ editor: { board, applyEdit }, tools, width }) {
   const sharedFeedback = useSharedValue(EMPTY_FEEDBACK);
 
   // Feedback outlasts the release until the edited step renders; otherwise the item would flash at its old position.
-  useEffect(() => sharedFeedback.set(EMPTY_FEEDBACK), [step, sharedFeedback]);
+  useEffect(() => {
+    sharedFeedback.set(EMPTY_FEEDBACK);
+  }, [step, sharedFeedback]);
 
   async function commitGesture(editBoard, ...args) {
+    tools.selectElement(null);
     const wasApplied = await applyEdit(editBoard, ...args);
     if (!wasApplied) sharedFeedback.set(EMPTY_FEEDBACK);
   }
 
+  // The gesture's callbacks are replaced asynchronously, so they must not capture the tool or the selection.
+  const onTap = useStableCallback(tools.handleTap);
+  const onDrop = useStableCallback((itemId, point) => commitGesture(moveItem, itemId, point));
+  const onDraw = useStableCallback((kind, path) => commitGesture(addStroke, kind, path));
   const gesture = createBoardGesture({
     field,
     step,
@@ -61,9 +69,9 @@ export function EditableBoard({ editor: { board, applyEdit }, tools, width }) {
     dpPerUnit,
     sharedSession,
     sharedFeedback,
-    onTap: tools.handleTap,
-    onDrop: (itemId, point) => commitGesture(moveItem, itemId, point),
-    onDraw: (path) => commitGesture(addStroke, tool, path),
+    onTap,
+    onDrop,
+    onDraw,
   });
 
   return (

@@ -76,6 +76,6 @@ export function StepNoteCard({ editor: { board, applyEdit, startTextEdit } }) {
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1 },
-  note: { flexGrow: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  note: { flexGrow: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: 6 },
   reorderButton: { alignSelf: 'flex-start', transform: [{ rotate: '90deg' }] },
 });

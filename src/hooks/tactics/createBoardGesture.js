@@ -41,13 +41,13 @@ function startSession(config, point) {
   const target = findNearest(config.dragTargets, config.touchRadius, (candidate) =>
     getDistance(candidate.point, point),
   );
-  return { key: config.sessionKey, target, origin: point, current: point, samples: [point], hasMoved: false };
+  return { stepOrder: config.stepOrder, target, origin: point, current: point, samples: [point], hasMoved: false };
 }
 
 function advanceSession(config, session, point) {
   'worklet';
   const { origin, samples, target } = session;
-  const thresholdDp = target ? DRAG_THRESHOLD_DP : DRAW_THRESHOLD_DP;
+  const thresholdDp = target && !config.isDrawing ? DRAG_THRESHOLD_DP : DRAW_THRESHOLD_DP;
   const isSampleDue =
     config.isCurved &&
     samples.length < PLAY_LIMITS.pointsPerStroke - 1 &&
@@ -78,7 +78,7 @@ function computeFeedback(config, session) {
 /**
  * Builds the board's only gesture. It runs on the UI thread and writes to the shared values `sharedSession` and
  * `sharedFeedback`; React is called once, on release, through `onTap(point, touchRadius)`, `onDrop(itemId, point)` or
- * `onDraw(path)`. Points are in field units.
+ * `onDraw(kind, path)`. Points are in field units.
  */
 export function createBoardGesture({
   field,
@@ -97,10 +97,10 @@ export function createBoardGesture({
     dpPerUnit,
     isDrawing,
     isCurved: isDrawing && !isThrowKind(tool),
-    dragTargets: isDrawing ? [] : listDragTargets(field, step.items),
+    dragTargets: listDragTargets(field, step.items),
     touchRadius: Math.max(field.markerRadius, TOUCH_TARGET_DP / 2 / dpPerUnit),
-    // Another finger can change the step or the tool during a gesture, which invalidates it.
-    sessionKey: `${step.order}:${tool}`,
+    // Another finger can change the step during a gesture, which cancels the gesture.
+    stepOrder: step.order,
   };
 
   const cancelSession = () => {
@@ -131,14 +131,14 @@ export function createBoardGesture({
     .onFinalize((event) => {
       'worklet';
       const session = sharedSession.get();
-      if (session?.key !== config.sessionKey || event.state === State.CANCELLED) {
+      if (session?.stepOrder !== config.stepOrder || event.state === State.CANCELLED) {
         cancelSession();
         return;
       }
       sharedSession.set(null);
       const { pointsById, path } = computeFeedback(config, session);
       if (!session.hasMoved) scheduleOnRN(onTap, session.origin, config.touchRadius);
-      else if (config.isDrawing) scheduleOnRN(onDraw, path);
+      else if (config.isDrawing) scheduleOnRN(onDraw, tool, path);
       else if (session.target) scheduleOnRN(onDrop, session.target.id, pointsById[session.target.id]);
     });
 }

@@ -1,33 +1,47 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
-import { EMPTY_HISTORY, recordEdit, redoEdit, undoEdit } from '../../models/play/editHistory';
+import { EMPTY_HISTORY, performEdit, redoEdit, undoEdit } from '../../models/play/editHistory';
 import { FIELD_TYPES } from '../../models/play/fieldTypes';
 import { getErrorMessage } from '../../services/getErrorMessage';
-import { savePlaySteps } from '../../services/playService';
+import { updatePlaySteps } from '../../services/playService';
+
+const INITIAL_SESSION = { history: EMPTY_HISTORY, stepIndex: 0 };
 
 /**
- * Edits the stored `play`, with undo and redo. `applyEdit(editBoard, ...args)` saves `editBoard(board, ...args)`. The
- * store is the only copy of the steps, so the board cannot show an edit that was not saved or queued for saving.
+ * Edits the stored `play`, with undo and redo. `applyEdit(editBoard, ...args)` saves `editBoard(board, ...args)` and
+ * resolves to whether it was accepted. Each change is computed inside its transaction from the stored steps, because
+ * a second gesture can end before the first has rendered.
  */
 export function useBoardHistory(play) {
   const context = useServiceContext();
   const { showAlert } = useDialogs();
-  const [history, setHistory] = useState(EMPTY_HISTORY);
-  const [requestedStepIndex, setRequestedStepIndex] = useState(0);
-  const board = {
+  const [session, setSession] = useState(INITIAL_SESSION);
+  const latestSessionRef = useRef(INITIAL_SESSION);
+
+  const createBoard = (steps, stepIndex) => ({
     field: FIELD_TYPES[play.fieldType],
-    steps: play.steps,
-    stepIndex: Math.min(requestedStepIndex, play.steps.length - 1),
-  };
+    steps,
+    stepIndex: Math.min(stepIndex, steps.length - 1),
+  });
+
+  function updateSession(changes) {
+    latestSessionRef.current = { ...latestSessionRef.current, ...changes };
+    setSession(latestSessionRef.current);
+  }
 
   // Not useAsyncAction, which would drop an edit made while the previous one is being written.
-  async function commitChange(computeChange) {
+  async function commitChange(computeState) {
+    const { stepIndex } = latestSessionRef.current;
     try {
-      const change = computeChange();
-      setHistory(change.history);
-      setRequestedStepIndex(change.board.stepIndex);
-      await savePlaySteps(context, play.id, change.board.steps);
+      await updatePlaySteps(context, play.id, (steps) => {
+        const { board, history } = computeState({
+          board: createBoard(steps, stepIndex),
+          history: latestSessionRef.current.history,
+        });
+        updateSession({ history, stepIndex: board.stepIndex });
+        return board.steps;
+      });
       return true;
     } catch (error) {
       showAlert({ title: 'That did not work', message: getErrorMessage(error) });
@@ -35,28 +49,25 @@ export function useBoardHistory(play) {
     }
   }
 
-  /** Resolves to whether the edit was accepted. */
-  function applyEdit(editBoard, ...args) {
-    return commitChange(() => {
-      const after = editBoard(board, ...args);
-      return { board: after, history: recordEdit(history, { before: board, after }) };
-    });
+  /** Returns an `onChange(text)` whose calls all edit the state from before the first, so they are one undo step. */
+  function startTextEdit(editBoard) {
+    let initialState = null;
+    return (text) =>
+      commitChange((state) => {
+        if (!initialState) initialState = state;
+        return performEdit(initialState, (board) => editBoard(board, text));
+      });
   }
 
-  /**
-   * Returns an `onChange(text)` for a dialog to keep. It closes over this render's board and history, so each keystroke
-   * replaces the previous one and the whole text is one undo step.
-   */
-  const startTextEdit = (editBoard) => (text) => applyEdit(editBoard, text);
-
   return {
-    board,
-    applyEdit,
+    board: createBoard(play.steps, session.stepIndex),
+    applyEdit: (editBoard, ...args) =>
+      commitChange((state) => performEdit(state, (board) => editBoard(board, ...args))),
     startTextEdit,
-    selectStep: setRequestedStepIndex,
-    canUndo: history.undoStack.length > 0,
-    canRedo: history.redoStack.length > 0,
-    undoLastEdit: () => commitChange(() => undoEdit(history, play.steps)),
-    redoLastEdit: () => commitChange(() => redoEdit(history, play.steps)),
+    selectStep: (stepIndex) => updateSession({ stepIndex }),
+    canUndo: session.history.undoStack.length > 0,
+    canRedo: session.history.redoStack.length > 0,
+    undoLastEdit: () => commitChange(undoEdit),
+    redoLastEdit: () => commitChange(redoEdit),
   };
 }

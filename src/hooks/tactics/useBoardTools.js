@@ -24,7 +24,7 @@ export function useBoardTools({ board, applyEdit }) {
 
   function selectElement(id) {
     setSelectedId(id);
-    if (isItemTool) setTool('move');
+    if (isItemTool && id !== null) setTool('move');
   }
 
   /** `point` and `touchRadius` are in field units. */

@@ -1,15 +1,14 @@
 import { PlayChecklistDialog } from '../../components/tactics/PlayChecklistDialog';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
-import { addPlaysToPacket, deletePacket, movePlayInPacket, removePlayFromPacket } from '../../services/packetService';
+import { addPlaysToPacket, movePlayInPacket, removePlayFromPacket } from '../../services/packetService';
 import { listPlays } from '../../services/playService';
 import { sharePacketPdf } from '../../services/reports/playReport';
 import { useAsyncAction } from '../useAsyncAction';
 
-/** `onClose` is optional, and is called when a deletion is confirmed. */
-export function usePacketActions(packetId, packetPlays, onClose) {
+export function usePacketActions({ id: packetId, plays: packetPlays }) {
   const context = useServiceContext();
-  const { showDialog, showMenu, requestConfirmation } = useDialogs();
+  const { showDialog, showMenu } = useDialogs();
 
   const [exportPdf, isExporting] = useAsyncAction(() => sharePacketPdf(context, packetId));
 
@@ -38,17 +37,5 @@ export function usePacketActions(packetId, packetPlays, onClose) {
     });
   });
 
-  const [confirmDeletion] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this packet?',
-      message: 'Only the packet is deleted. Its plays stay in your playbook.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    onClose?.();
-    await deletePacket(context, packetId);
-  });
-
-  return { exportPdf, isExporting, choosePlays, showPlayMenu, confirmDeletion };
+  return { exportPdf, isExporting, choosePlays, showPlayMenu };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
+import { RecordActions } from '../../components/layout/RecordActions';
 import { RecordList } from '../../components/layout/RecordList';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { PlayListCard } from '../../components/tactics/PlayListCard';
@@ -8,13 +9,21 @@ import { Button, IconButton } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { HeroCard } from '../../components/ui/HeroCard';
+import { useServiceContext } from '../../context/ServiceContext';
 import { usePacket } from '../../hooks/queries/useTactics';
 import { usePacketActions } from '../../hooks/tactics/usePacketActions';
 import { formatPacketGame } from '../../models/play/packet';
+import { deletePacket } from '../../services/packetService';
 import { SPACING } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
 
-function PacketContents({ packet, actions }) {
+const DELETE_PROMPT = {
+  title: 'Delete this packet?',
+  message: 'Only the packet is deleted. Its plays stay in your playbook.',
+};
+
+function PacketContents({ packet }) {
+  const actions = usePacketActions(packet);
   const navigation = useNavigation();
   const header = (
     <HeroCard
@@ -62,24 +71,22 @@ function PacketContents({ packet, actions }) {
 /** The detail pane on a tablet, and the body of PacketDetailScreen on a phone. */
 export function PacketDetail({ packetId, onBack }) {
   const navigation = useNavigation();
+  const context = useServiceContext();
   const packetQuery = usePacket(packetId);
-  const actions = usePacketActions(packetId, packetQuery.data?.plays ?? [], onBack);
   const headerButtons = (
-    <>
-      <IconButton
-        icon="edit"
-        label="Edit packet"
-        disabled={!packetQuery.data}
-        onPress={() => navigation.navigate('PacketForm', { packetId })}
-      />
-      <IconButton icon="delete" label="Delete packet" onPress={actions.confirmDeletion} />
-    </>
+    <RecordActions
+      noun="packet"
+      deletePrompt={DELETE_PROMPT}
+      deleteRecord={() => deletePacket(context, packetId)}
+      onEdit={() => navigation.navigate('PacketForm', { packetId })}
+      onDeleted={onBack}
+    />
   );
 
   return (
     <ScreenFrame title="Packet" onBack={onBack} actions={headerButtons}>
       <QueryBoundary query={packetQuery} missingTitle="This packet no longer exists">
-        {(packet) => <PacketContents packet={packet} actions={actions} />}
+        {(packet) => <PacketContents packet={packet} />}
       </QueryBoundary>
     </ScreenFrame>
   );

@@ -100,7 +100,9 @@ export function PlayEditor({ playId, onBack, onDuplicated }) {
 
 export function PlayEditorScreen({ navigation, route }) {
   // On iOS the swipe-back gesture would take over a left-to-right drag on the board.
-  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  useLayoutEffect(() => {
+    navigation.setOptions({ gestureEnabled: false, fullScreenGestureEnabled: false });
+  }, [navigation]);
   return (
     <PlayEditor
       playId={route.params.playId}

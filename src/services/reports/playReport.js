@@ -8,12 +8,15 @@ import { formatPlaySummary } from '../../models/play/play';
 import { comparePlayersByJersey, formatFullName, POSITION_LABELS } from '../../models/player';
 import { playSchema } from '../../models/schemas/playSchema';
 import { parseStoredRecord } from '../../models/validation';
+import { splitIntoChunks } from '../../utils/collections';
 import { joinParts } from '../../utils/text';
 import { getPacket } from '../packetService';
 import { requireRecord, resolvePlayers } from '../recordLookup';
 import { renderDrawing } from './drawingMarkup';
 import { markup } from './markup';
 import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
+
+const MAX_NOTE_LINE_COUNT = 8;
 
 const STYLES = markup`
 .step-row { display: flex; gap: 2%; padding-top: 9pt; }
@@ -39,11 +42,17 @@ function renderLegend() {
   return markup`<div class="board-legend muted">${entries}</div>`;
 }
 
+/** Joins the lines of a note that has so many that its step might not fit on one page. */
+function formatNote(note) {
+  const lines = note.split(/[\r\n]/).filter((line) => line.trim() !== '');
+  return lines.length > MAX_NOTE_LINE_COUNT ? joinParts(...lines) : lines.join('\n');
+}
+
 function renderStep(field, step) {
   return markup`<div class="${field.isFull ? 'full-field' : 'half-field'}">
     <h3>Step ${step.order + 1}</h3>
     ${renderDrawing(buildStepDrawing(field, step, PRINT_BOARD_COLORS))}
-    <p class="note">${step.note.trim()}</p>
+    <p class="note">${formatNote(step.note)}</p>
   </div>`;
 }
 
@@ -52,13 +61,12 @@ function renderPlay(play, eyebrow) {
   const field = FIELD_TYPES[play.fieldType];
   const columnCount = field.isFull ? 3 : 2;
   const heading = [renderPageHeader({ eyebrow, title: play.name, subtitle: formatPlaySummary(play) }), renderLegend()];
-  return Array.from({ length: Math.ceil(play.steps.length / columnCount) }, (_, rowIndex) => {
-    const steps = play.steps.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    return markup`<div class="unsplit">
+  return splitIntoChunks(play.steps, columnCount).map(
+    (steps, rowIndex) => markup`<div class="unsplit">
       ${rowIndex === 0 && heading}
       <div class="step-row">${steps.map((step) => renderStep(field, step))}</div>
-    </div>`;
-  });
+    </div>`,
+  );
 }
 
 function renderCoverEntry(number, title, detail) {
@@ -89,7 +97,12 @@ async function loadTeamAndRoster({ store }, game) {
 export async function sharePlayPdf(context, playId) {
   const { plays } = await context.store.readCollections(['plays']);
   const play = parseStoredRecord(playSchema, requireRecord(plays, playId, 'play'));
-  await sharePdf(context, { title: play.name, body: markup`${renderPlay(play, 'Play')}`, styles: STYLES });
+  await sharePdf(context, {
+    title: play.name,
+    footer: play.name,
+    body: markup`${renderPlay(play, 'Play')}`,
+    styles: STYLES,
+  });
 }
 
 export async function sharePacketPdf(context, packetId) {
@@ -110,5 +123,5 @@ export async function sharePacketPdf(context, packetId) {
     <h2>Plays</h2>
     ${plays.map((play, index) => renderCoverEntry(index + 1, play.name, formatPlaySummary(play)))}
     ${plays.map((play, index) => markup`<div class="new-page">${renderPlay(play, `Play ${index + 1} of ${plays.length}`)}</div>`)}`;
-  await sharePdf(context, { title: name, body, styles: STYLES });
+  await sharePdf(context, { title: name, footer: name, body, styles: STYLES });
 }
