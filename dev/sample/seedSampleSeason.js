@@ -8,8 +8,11 @@ import { FOLLOWED_PLAYER_SCHEDULE, HAWKS_SCHEDULE, STORM_SCHEDULE } from './samp
 import { seedSampleAwards } from './seedSampleAwards';
 import { seedSampleContacts } from './seedSampleContacts';
 import { seedSampleGame } from './seedSampleGame';
+import { seedSamplePlays } from './seedSamplePlays';
 
 const DAYS_PER_YEAR = 365;
+
+const getGameId = (idPrefix, index) => `${idPrefix}-game-${index + 1}`;
 
 /** A season is named after the year in which it ends, so that one which spans New Year stays whole. */
 function getSeason(context, daysAgo) {
@@ -24,7 +27,7 @@ async function seedPlayers(context, players) {
 async function seedSchedule(context, schedule, { idPrefix, mode, teamId, homeField, ...participants }) {
   for (const [index, fixture] of schedule.entries()) {
     const game = {
-      id: `${idPrefix}-game-${index + 1}`,
+      id: getGameId(idPrefix, index),
       mode,
       teamId,
       opponent: fixture.opponent,
@@ -74,4 +77,6 @@ export async function seedSampleSeason(context) {
   await seedTeamSeason(context, { team: HAWKS, roster: HAWKS_ROSTER, schedule: HAWKS_SCHEDULE });
   await seedSampleContacts(context);
   await seedSampleAwards(context);
+  const upcomingIndex = HAWKS_SCHEDULE.findIndex((fixture) => fixture.entry === 'upcoming');
+  await seedSamplePlays(context, { gameId: getGameId(HAWKS.id, upcomingIndex) });
 }
