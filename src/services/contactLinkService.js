@@ -61,13 +61,17 @@ function repositionLink(context, linkRef, getTargetIndex) {
   });
 }
 
+/** Lists the owner's contacts in priority order, skipping links whose contact is missing. */
+export function listLinkedContacts({ contacts, contactLinks }, ownerRef) {
+  return listOwnerLinks(contactLinks, ownerRef)
+    .map((link) => contacts.getById(link.contactId))
+    .filter(Boolean);
+}
+
 /** Resolves to `{ owner, contacts }`, with the primary contact first. */
 export async function getOwnerContacts({ store }, ownerRef) {
   const collections = await store.readCollections(CONTACT_COLLECTIONS);
-  const contacts = listOwnerLinks(collections.contactLinks, ownerRef)
-    .map((link) => collections.contacts.getById(link.contactId))
-    .filter(Boolean);
-  return { owner: resolveOwner(collections, ownerRef), contacts };
+  return { owner: resolveOwner(collections, ownerRef), contacts: listLinkedContacts(collections, ownerRef) };
 }
 
 export function linkContact({ store }, linkRef) {

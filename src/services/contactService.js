@@ -5,13 +5,13 @@ import { ValidationError } from '../models/errors';
 import { contactInputSchema, contactSchema } from '../models/schemas/contactSchema';
 import { parseInput, parseStoredRecord } from '../models/validation';
 import { compareText } from '../utils/text';
-import { CONTACT_COLLECTIONS, stageLink, stageUnlink } from './contactLinkService';
+import { CONTACT_COLLECTIONS, listLinkedContacts, stageLink, stageUnlink } from './contactLinkService';
 import { resolveOwner } from './ownerLookup';
 
 function listContactOwners(collections, contactId) {
   return collections.contactLinks
     .listBy('contactId', contactId)
-    .map((link) => ({ ...resolveOwner(collections, link), priority: link.priority }))
+    .map((link) => resolveOwner(collections, link))
     .filter((owner) => !owner.deleted)
     .sort((left, right) => compareText(left.name, right.name));
 }
@@ -30,7 +30,12 @@ export async function listContacts({ store }) {
 export async function getContactDetail({ store }, contactId) {
   const collections = await store.readCollections(CONTACT_COLLECTIONS);
   const contact = parseStoredRecord(contactSchema, collections.contacts.getById(contactId));
-  return contact && { contact, owners: listContactOwners(collections, contactId) };
+  if (!contact) return null;
+  const owners = listContactOwners(collections, contactId).map((owner) => ({
+    ...owner,
+    priority: listLinkedContacts(collections, owner).findIndex(({ id }) => id === contactId),
+  }));
+  return { contact, owners };
 }
 
 /** Creates the contact `id`, or merges `changes` into the stored one. With `ownerRef`, the same save links it. */

@@ -73,6 +73,11 @@ test('links to lost contacts do not keep a new contact from being primary', asyn
   expect(await listRecords(context, 'contactLinks')).toMatchObject([{ contactId: 'Dee', priority: 0 }]);
 });
 
+test('the contact after a lost primary is shown as primary', async () => {
+  await context.store.runTransaction(['contacts'], ({ contacts }) => contacts.removeRecord('Ana'));
+  expect((await getContactDetail(context, 'Ben')).owners).toMatchObject([{ priority: 0 }]);
+});
+
 test('picking a device contact saves nothing before the review', async () => {
   const contact = { sourceDeviceId: 'device-1', name: 'Dana Lund', phones: [], emails: [] };
   context.device.addressBook.pickContact.mockResolvedValue({ status: 'picked', contact });
