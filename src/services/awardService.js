@@ -5,6 +5,7 @@ import { awardInputSchema, awardSchema } from '../models/schemas/awardSchema';
 import { parseInput, parseStoredRecord } from '../models/validation';
 import { saveWithImages } from './imageService';
 import { assertOwnerExists, OWNER_COLLECTIONS, resolveOwner } from './ownerLookup';
+import { listPlayers } from './playerService';
 
 const AWARD_COLLECTIONS = ['awards', ...OWNER_COLLECTIONS];
 
@@ -34,7 +35,15 @@ export async function getAwardDetail({ store }, awardId) {
   return award && { award, owner: resolveOwner(collections, award) };
 }
 
-export const createAwardDefaults = ({ device }) => ({ ...AWARD_DEFAULTS, date: toLocalDate(device.getTime()) });
+const createAwardDefaults = ({ device }) => ({ ...AWARD_DEFAULTS, date: toLocalDate(device.getTime()) });
+
+/** Resolves to the stored award's detail, or to `{ award }` with a new one's values for `ownerRef` or the only player. */
+export async function getAwardFormSource(context, { awardId, ownerRef }) {
+  if (awardId) return getAwardDetail(context, awardId);
+  const players = await listPlayers(context);
+  const ownerId = players.length === 1 ? players[0].id : null;
+  return { award: { ...createAwardDefaults(context), ownerId, ...ownerRef } };
+}
 
 /** Creates the award `id`, or merges `changes` into the stored one. An award can keep a deleted owner, not gain one. */
 export function saveAward(context, { id = context.device.createId(), ...changes }) {

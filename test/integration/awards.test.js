@@ -1,4 +1,10 @@
-import { deleteAward, getAwardDetail, getOwnerAwards, saveAward } from '../../src/services/awardService';
+import {
+  deleteAward,
+  getAwardDetail,
+  getAwardFormSource,
+  getOwnerAwards,
+  saveAward,
+} from '../../src/services/awardService';
 import { IMAGES_DIRECTORY } from '../../src/services/imageFiles';
 import { pickImage } from '../../src/services/imageService';
 import { deletePlayer } from '../../src/services/playerService';
@@ -35,6 +41,15 @@ test('an award needs a title and an owner', async () => {
   await expect(saveAward(context, { title: ' ' })).rejects.toMatchObject({
     fieldErrors: { title: 'Enter a title.', ownerId: 'Choose a player or a team.' },
   });
+});
+
+test.each([
+  [1, 'grant'],
+  [2, null],
+])('with a roster of %i, a new award’s owner starts as %j', async (playerCount, expectedOwnerId) => {
+  context = createTestContext();
+  await seedTeam(context, { playerCount });
+  expect((await getAwardFormSource(context, {})).award.ownerId).toBe(expectedOwnerId);
 });
 
 test('an owner lists only its own awards, newest first', async () => {

@@ -9,7 +9,7 @@ export function AwardListCard({ award, ...cardProps }) {
     <ListCard
       title={award.title}
       subtitle={joinParts(award.owner?.name, formatLongDate(award.date))}
-      leading={<AwardAvatar imageName={award.imageUris[0]} />}
+      leading={<AwardAvatar award={award} />}
       accentColor="ball"
       {...cardProps}
     />

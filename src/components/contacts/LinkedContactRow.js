@@ -32,7 +32,7 @@ export function LinkedContactRow({ contact, priority, onPress, onOpenMenu }) {
             </Typography>
             <Badge label={formatPriority(priority)} tone={isPrimary ? 'success' : 'neutral'} />
           </View>
-          <Typography variant="small" color="muted">
+          <Typography variant="small" color="muted" numberOfLines={2}>
             {description}
           </Typography>
         </Touchable>
@@ -49,5 +49,5 @@ const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, justifyContent: 'center', gap: 2 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 }));

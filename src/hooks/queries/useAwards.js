@@ -1,4 +1,4 @@
-import { getAwardDetail, getOwnerAwards, listAwards } from '../../services/awardService';
+import { getAwardDetail, getAwardFormSource, getOwnerAwards, listAwards } from '../../services/awardService';
 import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
 
 export const useAwards = () => useStoreQuery('awards', listAwards);
@@ -7,4 +7,4 @@ export const useOwnerAwards = (ownerRef) => useStoreQuery('ownerAwards', getOwne
 
 export const useAwardDetail = (awardId) => useStoreQuery('awardDetail', getAwardDetail, awardId);
 
-export const useAwardSnapshot = (awardId) => useSnapshotQuery('awardDetail', getAwardDetail, awardId);
+export const useAwardFormSource = (request) => useSnapshotQuery('awardFormSource', getAwardFormSource, request);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AwardAvatar } from '../../components/awards/AwardAvatar';
+import { TrophyAvatar } from '../../components/awards/AwardAvatar';
 import { ImageGrid } from '../../components/awards/ImageGrid';
 import { StoredImage } from '../../components/awards/StoredImage';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
@@ -40,7 +40,7 @@ function AwardBody({ award, owner }) {
   );
   return (
     <ScrollBody>
-      <HeroCard eyebrow={formatLongDate(award.date)} title={award.title} leading={<AwardAvatar size={56} />} />
+      <HeroCard eyebrow={formatLongDate(award.date)} title={award.title} leading={<TrophyAvatar size={56} />} />
       <Panel isCompact>
         <OwnerRow owner={owner} />
       </Panel>

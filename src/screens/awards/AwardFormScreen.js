@@ -9,20 +9,20 @@ import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { TextField } from '../../components/ui/TextField';
 import { useServiceContext } from '../../context/ServiceContext';
-import { useAwardSnapshot } from '../../hooks/queries/useAwards';
+import { useAwardFormSource } from '../../hooks/queries/useAwards';
 import { useForm } from '../../hooks/useForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRecordId } from '../../hooks/useRecordId';
 import { awardInputSchema } from '../../models/schemas/awardSchema';
-import { createAwardDefaults, saveAward } from '../../services/awardService';
+import { saveAward } from '../../services/awardService';
 
-function AwardForm({ award, owner, ownerRef }) {
+function AwardForm({ award, owner }) {
   const context = useServiceContext();
-  const id = useRecordId(award?.id);
-  const form = useForm(awardInputSchema, award ?? { ...createAwardDefaults(context), ...ownerRef });
+  const id = useRecordId(award.id);
+  const form = useForm(awardInputSchema, award);
   const [submitForm, isSaving] = useFormSubmit({
     form,
-    saveChanges: () => saveAward(context, { id, ...(award ? form.changes : form.values) }),
+    saveChanges: () => saveAward(context, { id, ...(award.id ? form.changes : form.values) }),
   });
 
   return (
@@ -52,10 +52,12 @@ function AwardForm({ award, owner, ownerRef }) {
 /** `ownerRef` preselects the player or team of a new award. */
 export function AwardFormScreen({ navigation, route }) {
   const { awardId, ownerRef } = route.params ?? {};
-  const awardQuery = useAwardSnapshot(awardId);
+  const awardQuery = useAwardFormSource({ awardId, ownerRef });
   return (
     <ScreenFrame title={awardId ? 'Edit Award' : 'New Award'} onBack={navigation.goBack}>
-      <QueryBoundary query={awardQuery}>{(detail) => <AwardForm {...detail} ownerRef={ownerRef} />}</QueryBoundary>
+      <QueryBoundary query={awardQuery} missingTitle="This award no longer exists">
+        {(source) => <AwardForm {...source} />}
+      </QueryBoundary>
     </ScreenFrame>
   );
 }
