@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../components/awards/StoredImage';
 import { ZoomableView } from '../../components/awards/ZoomableView';
@@ -12,11 +12,6 @@ export function AwardImagesScreen({ navigation, route }) {
   const lastIndex = imageNames.length - 1;
   const positionText = `${index + 1} of ${imageNames.length}`;
   const shiftIndex = (offset) => setIndex(Math.min(Math.max(index + offset, 0), lastIndex));
-
-  // From iOS 26 a right swipe anywhere goes back by default, which would conflict with panning and paging.
-  useEffect(() => {
-    navigation.setOptions({ fullScreenGestureEnabled: false });
-  }, [navigation]);
 
   return (
     <ScreenFrame title={title} onBack={navigation.goBack}>
