@@ -13,11 +13,13 @@ import { listHighlights, renderHighlights } from './pdfHighlights';
 import { relabelRows, renderTable } from './pdfTable';
 import { formatGameFileTitle, formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
 
+const PERIOD_TABLE_WIDTH_PT = 290;
+
 const GAME_REPORT_STYLES = markup`
 .scoreboard { display: flex; align-items: center; gap: 12pt; padding-top: 8pt; }
 .final-score { font-size: 44pt; line-height: 1; white-space: nowrap; }
 .outcome { padding: 2pt 9pt 3pt; border: 1pt solid var(--text); border-radius: 10pt; white-space: nowrap; }
-.periods { flex: 0 1 56%; margin-left: auto; }
+.periods { flex: 0 1 ${PERIOD_TABLE_WIDTH_PT}pt; margin-left: auto; }
 .note-block { margin-top: 5pt; padding-left: 8pt; border-left: 2pt solid var(--edge); }
 `;
 
@@ -27,15 +29,28 @@ const hasNotes = (record) => record.notes.trim() !== '';
 const formatLineName = ({ playerId }, playersById) =>
   playerId ? formatJerseyAndName(playersById[playerId]) : formatPlayerLabel(null);
 
-function renderScoreboard({ game, team, events }) {
+function renderPeriodTable({ game, team, events }) {
   const tally = computeScoreByPeriod(game, events);
-  const periodTable =
-    tally &&
-    buildPeriodTable({ tally, score: game, teamLabel: getTeamLabel(team), opponentLabel: getOpponentLabel(game) });
+  if (!tally) return null;
+  const { columns, rows } = buildPeriodTable({
+    tally,
+    score: game,
+    teamLabel: getTeamLabel(team),
+    opponentLabel: getOpponentLabel(game),
+  });
+  const unabbreviatedColumns = columns.map((column) => ({ ...column, abbreviation: column.label }));
+  return renderTable(
+    { columns: unabbreviatedColumns, rows },
+    { rowHeading: 'Score by period', widthPt: PERIOD_TABLE_WIDTH_PT },
+  );
+}
+
+function renderScoreboard(detail) {
+  const { game } = detail;
   return markup`<div class="scoreboard">
     ${hasScore(game) && markup`<p class="final-score numeric">${formatScore(game)}</p>`}
     <strong class="outcome">${formatOutcome(game)}</strong>
-    <div class="periods">${renderTable(periodTable, { rowHeading: 'Score by period', widthPt: 290 })}</div>
+    <div class="periods">${renderPeriodTable(detail)}</div>
   </div>`;
 }
 
