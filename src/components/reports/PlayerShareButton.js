@@ -4,7 +4,7 @@ import { shareStatSheet } from '../../services/reports/statSheet';
 import { ExportMenuButton } from './ExportMenuButton';
 
 /** A null `season` shares the whole career. */
-export function PlayerShareButton({ playerId, season = null }) {
+export function PlayerShareButton({ playerId, season = null, ...buttonProps }) {
   const context = useServiceContext();
   const items = [
     {
@@ -20,5 +20,5 @@ export function PlayerShareButton({ playerId, season = null }) {
       onSelect: () => shareStatSheet(context, { playerId, season }),
     },
   ];
-  return <ExportMenuButton icon="share" label="Share stats" menuTitle="Share stats" items={items} />;
+  return <ExportMenuButton icon="share" label="Share stats" menuTitle="Share stats" items={items} {...buttonProps} />;
 }
