@@ -21,4 +21,18 @@ async function startPhone() {
   registerApp(device, <App device={device} />);
 }
 
-startPhone();
+function startWatch() {
+  const { WatchApp } = require('../watch/WatchApp');
+  const { createWatchPreviewDevice } = require('./createWatchPreviewDevice');
+  const { WatchFrame } = require('./WatchFrame');
+  const device = createWatchPreviewDevice();
+  registerApp(
+    device,
+    <WatchFrame requestedDiameter={Number(searchParams.get('size'))}>
+      <WatchApp device={device} />
+    </WatchFrame>,
+  );
+}
+
+if (searchParams.has('watch')) startWatch();
+else startPhone();

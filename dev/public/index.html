@@ -25,6 +25,42 @@
         display: flex !important;
         visibility: hidden;
       }
+      .watch-page {
+        flex: 1;
+        display: flex;
+        flex-direction: column;
+        align-items: center;
+        justify-content: center;
+        gap: 40px;
+        background: #e2e8f0;
+        font:
+          14px system-ui,
+          sans-serif;
+      }
+      .watch-display {
+        position: relative;
+        display: flex;
+        flex: none;
+        overflow: hidden;
+        border-radius: 50%;
+        background: #000000;
+        box-shadow:
+          0 0 0 12px #000000,
+          0 0 0 17px #475569;
+      }
+      /* Wear OS draws its scroll bar over the content; a desktop scroll bar would narrow it. */
+      .watch-display * {
+        scrollbar-width: none;
+      }
+      .watch-page nav a {
+        padding: 16px;
+        color: #1d4ed8;
+      }
+      .watch-page nav a[aria-current='true'] {
+        color: #111827;
+        font-weight: bold;
+        text-decoration: none;
+      }
     </style>
   </head>
   <body>

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Typography } from '../../src/components/ui/Typography';
+import { SPACING } from '../../src/styles/tokens';
+
+export function SectionLabel({ children }) {
+  return (
+    <Typography variant="smallBold" isCentered style={styles.label}>
+      {children}
+    </Typography>
+  );
+}
+
+export function ListMessage({ color = 'muted', ...textProps }) {
+  return <Typography variant="caption" color={color} isCentered style={styles.message} {...textProps} />;
+}
+
+export const ErrorMessage = ({ children }) => (
+  <ListMessage role="alert" color="danger">
+    {children}
+  </ListMessage>
+);
+
+const styles = StyleSheet.create({
+  label: { marginTop: SPACING.xs },
+  message: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,21 @@
+/** Every route by name. Screens load on first use. */
+export const WATCH_ROUTES = {
+  Home: () => require('../screens/WatchHomeScreen').WatchHomeScreen,
+  Players: () => require('../screens/players/RosterScreen').RosterScreen,
+  Player: () => require('../screens/players/PlayerEditScreen').PlayerEditScreen,
+  Jersey: () => require('../screens/players/JerseyScreen').JerseyScreen,
+  PlayerPicker: () => require('../screens/games/PlayerPickerScreen').PlayerPickerScreen,
+  GameEdit: () => require('../screens/games/GameEditScreen').GameEditScreen,
+  LineEdit: () => require('../screens/games/LineEditScreen').LineEditScreen,
+  ScoreEdit: () => require('../screens/games/ScoreEditScreen').ScoreEditScreen,
+  GameSummary: () => require('../screens/games/GameSummaryScreen').GameSummaryScreen,
+  LineSummary: () => require('../screens/games/LineSummaryScreen').LineSummaryScreen,
+  LiveSetup: () => require('../screens/live/LiveSetupScreen').LiveSetupScreen,
+  LiveDial: () => require('../screens/live/LiveDialScreen').LiveDialScreen,
+  PlayerDial: () => require('../screens/live/PlayerDialScreen').PlayerDialScreen,
+  LiveStats: () => require('../screens/live/LiveStatsScreen').LiveStatsScreen,
+  LiveMenu: () => require('../screens/live/LiveMenuScreen').LiveMenuScreen,
+  LiveClock: () => require('../screens/live/LiveClockScreen').LiveClockScreen,
+  LiveTimeline: () => require('../screens/live/LiveTimelineScreen').LiveTimelineScreen,
+  LiveApply: () => require('../screens/live/LiveApplyScreen').LiveApplyScreen,
+};
