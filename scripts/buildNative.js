@@ -4,8 +4,24 @@ const { REPOSITORY_ROOT, runExpo } = require('./runExpo');
 
 const TOOLING_SOURCE = /^(dev|test)\/|node_modules\/(react-native-web|react-dom|idb-keyval)\//;
 
+const PHONE_ONLY_SOURCES = [
+  /^(App\.js$|src\/(screens|navigation|drawing)\/)/,
+  /^src\/components\/(?!ui\/|layout\/)/,
+  /^src\/services\/(reports\/|backup|contact)/,
+  /^src\/device\/(?!(createCoreDevice|files|haptics|wakeLock)\.js$)/,
+  /node_modules\/expo-(print|sharing|contacts|image-picker|image-manipulator|document-picker)\//,
+  /node_modules\/(@react-native-picker\/picker|@react-native-community\/datetimepicker)\//,
+  /node_modules\/react-native-(svg|reanimated|gesture-handler)\//,
+];
+
 const TARGETS = [
   { name: 'phone', projectRoot: '.', platforms: ['ios', 'android'], forbiddenSources: [TOOLING_SOURCE] },
+  {
+    name: 'watch',
+    projectRoot: 'watch',
+    platforms: ['android'],
+    forbiddenSources: [TOOLING_SOURCE, ...PHONE_ONLY_SOURCES],
+  },
 ];
 
 /** Lists the repository-relative paths of the modules in a bundle, from its source map. */
@@ -24,7 +40,7 @@ function checkBundle(label, sources, forbiddenSources) {
   }
   const violations = sources.filter((source) => forbiddenSources.some((pattern) => pattern.test(source)));
   if (violations.length > 0) throw new Error(`${label} contains forbidden modules:\n${violations.join('\n')}`);
-  console.log(`${label}: ${sources.length} modules, none from dev/ or test/`);
+  console.log(`${label}: ${sources.length} modules, none of them forbidden`);
 }
 
 for (const { name, projectRoot, platforms, forbiddenSources } of TARGETS) {
