@@ -1,7 +1,7 @@
 import { DEFAULT_FORMAT } from './gameFormat';
 import { getYear } from './localDate';
 import { comparePlayersByJersey } from './player';
-import { hasAnyCounter } from './statLine';
+import { hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
 
 export const RESULT_LABELS = { win: 'Win', loss: 'Loss', tie: 'Tie' };
 export const NO_SCORE_LABEL = 'No score yet';
@@ -53,6 +53,10 @@ export const listLockedPlayerIds = (sessions) => [...new Set(sessions.flatMap((s
 /** Whether `line` counts as a game played. */
 export const isGamePlayed = (game, line) =>
   game.status === 'saved' && !line.didNotPlay && (hasScore(game) || hasAnyCounter(line));
+
+/** Whether one of `lines` has a shutout although the opponent scored or another goalkeeper also played. */
+export const hasPartialShutout = (game, lines) =>
+  lines.some(isShutout) && (game.theirScore > 0 || lines.filter(hasGoalkeeperCounters).length > 1);
 
 /** Totals the saved games that have a score. */
 export function computeWinLossRecord(games) {

@@ -3,6 +3,7 @@ import {
   formatScore,
   formatWinLossRecord,
   GAME_DEFAULTS,
+  hasPartialShutout,
   isGamePlayed,
 } from '../../src/models/game';
 import { clearInapplicableFields, computeRunningScores, computeScoreByPeriod } from '../../src/models/gameEvent';
@@ -24,6 +25,14 @@ test.each([
   ['a line in a draft', false, { ourScore: 1, status: 'draft' }, { assists: 1 }],
 ])('isGamePlayed for %s is %s', (_description, expected, gameFields, lineFields) => {
   expect(isGamePlayed(buildGame(gameFields), buildStatLine(lineFields))).toBe(expected);
+});
+
+test.each([
+  [0, [{ minutes: 48 }], false],
+  [2, [{ minutes: 12 }], true],
+  [0, [{ minutes: 24 }, { minutes: 24 }], true],
+])('hasPartialShutout with theirScore=%i and lines %j is %s', (theirScore, lines, expected) => {
+  expect(hasPartialShutout(buildGame({ theirScore }), lines.map(buildStatLine))).toBe(expected);
 });
 
 describe('goal events', () => {

@@ -24,20 +24,22 @@ function getScoreAndBadge(game, session) {
 }
 
 /**
- * `description` is an extra line, such as the player's name. `session` is the game's open live session, whose score
+ * `description` follows the date, such as the player's name. `session` is the game's open live session, whose score
  * replaces the saved one. `today` defaults to the device's date.
  */
 export function GameListCard({ game, description, session, today, ...cardProps }) {
   const device = useDevice();
   const opponent = getOpponentLabel(game);
-  const dateAndVenue = joinParts(formatShortDate(game.date, today ?? toLocalDate(device.getTime())), game.venue);
+  const date = formatShortDate(game.date, today ?? toLocalDate(device.getTime()));
+  // The venue comes last, so that it is what a long subtitle truncates.
+  const subtitleLines = description ? [joinParts(date, description), game.venue] : [joinParts(date, game.venue)];
   const { score, badge } = getScoreAndBadge(game, session);
 
   return (
     <ListCard
       title={opponent}
-      subtitle={[description, dateAndVenue].filter(Boolean).join('\n')}
-      accessibleName={[opponent, description, dateAndVenue, score, badge.label].filter(Boolean).join(', ')}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
+      accessibleName={[opponent, ...subtitleLines, score, badge.label].filter(Boolean).join(', ')}
       accentColor={badge.tone === 'neutral' ? 'inputEdge' : badge.tone}
       leading={<Avatar text={getInitials(opponent)} />}
       trailing={

@@ -1,9 +1,11 @@
 import { Button } from '../../../components/ui/Button';
 import { DataTable } from '../../../components/ui/DataTable';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
 import { Typography } from '../../../components/ui/Typography';
 import { buildBoxScore } from '../../../models/boxScore';
+import { hasPartialShutout } from '../../../models/game';
 import { formatPlayerLabel } from '../../../models/player';
 import { joinParts } from '../../../utils/text';
 import { PlayerLinePanel } from './PlayerLinePanel';
@@ -28,8 +30,16 @@ export function BoxScoreSection({ detail, onEdit }) {
       </EmptyState>
     );
   }
+  const shutoutNotice = hasPartialShutout(game, lines) && (
+    <Notice tone="neutral" message="A goalkeeper’s shutout here covers their own time in goal, not the full game." />
+  );
   if (game.mode === 'individual' && lines.length === 1) {
-    return <PlayerLinePanel line={lines[0]} player={playersById[lines[0].playerId]} />;
+    return (
+      <>
+        <PlayerLinePanel line={lines[0]} player={playersById[lines[0].playerId]} />
+        {shutoutNotice}
+      </>
+    );
   }
 
   const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
@@ -37,6 +47,7 @@ export function BoxScoreSection({ detail, onEdit }) {
     <>
       {field && <TablePanel title="Field" table={field} />}
       {goalkeepers && <TablePanel title="Goalkeepers" table={goalkeepers} />}
+      {shutoutNotice}
       {absentPlayers.length > 0 && (
         <Panel title="Did not play" subtitle={absentPlayers.map(formatPlayerLabel).join(', ')} />
       )}

@@ -96,6 +96,7 @@ export function GameForm({ source, isLiveGame, initialSection }) {
             label="Save"
             variant={isLiveGame ? 'secondary' : 'primary'}
             isBusy={isSaving && !isLiveGame}
+            style={styles.saveButton}
             onPress={() => handleSave(false)}
           />
           <Button
@@ -103,6 +104,7 @@ export function GameForm({ source, isLiveGame, initialSection }) {
             accessibilityHint="Saves the game and opens live scoring"
             variant={isLiveGame ? 'primary' : 'secondary'}
             isBusy={isSaving && isLiveGame}
+            style={styles.saveButton}
             onPress={() => handleSave(true)}
           />
         </Columns>
@@ -112,6 +114,7 @@ export function GameForm({ source, isLiveGame, initialSection }) {
 }
 
 const styles = StyleSheet.create({
+  saveButton: { flexGrow: 1 },
   tabs: {
     alignSelf: 'center',
     width: '100%',
