@@ -119,6 +119,28 @@ test('Game form: events that match the score give the score by period', async ({
   await expect(getVisibleText(page, '7:42')).toBeVisible();
 });
 
+test('Game form: a correction adds a player, reassigns a goal and removes a timeout', async ({ page }) => {
+  await openCoachGame(
+    page,
+    createGameSeeder({ lines: [{ playerId: 'grant' }], events: [{ playerId: 'grant' }, { type: 'timeout' }] }),
+  );
+  await pressButton(page, 'Edit');
+  await openTab(page, 'Players');
+  await pressButton(page, 'Add players');
+  await page.getByRole('checkbox', { name: '#3 Dev Patel' }).click();
+  await pressDialogButton(page, 'Add 1 player');
+  await openTab(page, 'Events');
+  await pressButton(page, 'Remove Timeout at Q1 12:00');
+  await pressButton(page, 'Edit Goal at Q1 12:00');
+  await chooseOption(page, 'Player', '#3 Patel');
+  await pressDialogButton(page, 'Done');
+  await pressButton(page, 'Save');
+
+  await expect(getTableCell(page, '#3 Patel', 'Goals')).toHaveText('0');
+  await openTab(page, 'Events');
+  await expect(getVisibleText(page, /^(Goal|Timeout) · /)).toHaveText(['Goal · #3 Patel']);
+});
+
 test('Game form: a prompt starts a heading in the notes', async ({ page }) => {
   await openCoachGame(page, createGameSeeder());
   await openTab(page, 'Notes');

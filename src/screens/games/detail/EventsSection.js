@@ -1,7 +1,6 @@
-import { GameEventRow } from '../../../components/games/GameEventRow';
+import { GameEventList } from '../../../components/games/GameEventList';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Panel } from '../../../components/ui/Panel';
 import { Typography } from '../../../components/ui/Typography';
 import { formatScore } from '../../../models/game';
 import { computeRunningScores } from '../../../models/gameEvent';
@@ -15,24 +14,13 @@ export function EventsSection({ detail: { game, team, events, playersById }, onE
     );
   }
   const scoresByEventId = computeRunningScores(game, events);
+  const renderScore = (event) =>
+    scoresByEventId.has(event.id) && (
+      <Typography variant="number" color={event.side === 'us' ? 'text' : 'muted'}>
+        {formatScore(scoresByEventId.get(event.id))}
+      </Typography>
+    );
   return (
-    <Panel isCompact>
-      {events.map((event, index) => (
-        <GameEventRow
-          key={event.id}
-          event={event}
-          game={game}
-          team={team}
-          playersById={playersById}
-          hasDivider={index > 0}
-        >
-          {scoresByEventId.has(event.id) && (
-            <Typography variant="number" color={event.side === 'us' ? 'text' : 'muted'}>
-              {formatScore(scoresByEventId.get(event.id))}
-            </Typography>
-          )}
-        </GameEventRow>
-      ))}
-    </Panel>
+    <GameEventList events={events} game={game} team={team} playersById={playersById} renderTrailing={renderScore} />
   );
 }

@@ -1,4 +1,4 @@
-import { GameEventRow } from '../../../components/games/GameEventRow';
+import { GameEventList } from '../../../components/games/GameEventList';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Columns } from '../../../components/ui/Columns';
@@ -54,6 +54,21 @@ export function EventsEditor({ form: { values, hints, team, playersById, lockedP
     editEvent({ ...GAME_EVENT_DEFAULTS, id: device.createId(), period, clockSec });
   }
 
+  function renderButtons(event) {
+    const name = `${EVENT_TYPE_LABELS[event.type]} at ${formatGameTime(format, event)}`;
+    return (
+      <>
+        <IconButton icon="edit" color="link" label={`Edit ${name}`} onPress={() => editEvent(event)} />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={`Remove ${name}`}
+          onPress={() => applyEdit(removeEvent, event.id)}
+        />
+      </>
+    );
+  }
+
   return (
     <ScrollBody>
       <Panel>
@@ -63,29 +78,13 @@ export function EventsEditor({ form: { values, hints, team, playersById, lockedP
         <FieldMessage hint="Record goals, infractions and timeouts. Events never change the score or anyone’s stats." />
       </Panel>
       {values.events.length > 0 && (
-        <Panel isCompact>
-          {values.events.map((event, index) => {
-            const name = `${EVENT_TYPE_LABELS[event.type]} at ${formatGameTime(format, event)}`;
-            return (
-              <GameEventRow
-                key={event.id}
-                event={event}
-                game={values}
-                team={team}
-                playersById={playersById}
-                hasDivider={index > 0}
-              >
-                <IconButton icon="edit" color="link" label={`Edit ${name}`} onPress={() => editEvent(event)} />
-                <IconButton
-                  icon="close"
-                  color="muted"
-                  label={`Remove ${name}`}
-                  onPress={() => applyEdit(removeEvent, event.id)}
-                />
-              </GameEventRow>
-            );
-          })}
-        </Panel>
+        <GameEventList
+          events={values.events}
+          game={values}
+          team={team}
+          playersById={playersById}
+          renderTrailing={renderButtons}
+        />
       )}
       <FieldMessage hint={hints.events} />
     </ScrollBody>

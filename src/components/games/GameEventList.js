@@ -7,10 +7,10 @@ import { getTeamLabel } from '../../models/team';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SPACING } from '../../styles/tokens';
 import { joinParts } from '../../utils/text';
+import { Panel } from '../ui/Panel';
 import { Typography } from '../ui/Typography';
 
-/** One event of `game`. `children` are rendered at the end of the row. */
-export function GameEventRow({ event, game, team, playersById, hasDivider, children }) {
+function GameEventRow({ event, game, team, playersById, hasDivider, children }) {
   const styles = useStyles();
   const format = getGameFormat(game);
   const sideLabel = event.side === 'us' ? getTeamLabel(team) : getOpponentLabel(game);
@@ -41,6 +41,19 @@ export function GameEventRow({ event, game, team, playersById, hasDivider, child
       </View>
       {children}
     </View>
+  );
+}
+
+/** Takes the events' `game`, `team` and `playersById`. `renderTrailing(event)` fills the end of each row. */
+export function GameEventList({ events, renderTrailing, ...rowProps }) {
+  return (
+    <Panel isCompact>
+      {events.map((event, index) => (
+        <GameEventRow key={event.id} event={event} hasDivider={index > 0} {...rowProps}>
+          {renderTrailing(event)}
+        </GameEventRow>
+      ))}
+    </Panel>
   );
 }
 
