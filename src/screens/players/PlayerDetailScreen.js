@@ -46,7 +46,7 @@ function PlayerProfile({ player, teams, games }) {
               label="Career stats"
               onPress={() => navigation.navigate('PlayerStats', { playerId })}
             />
-            <PlayerShareButton playerId={playerId} />
+            <PlayerShareButton playerId={playerId} variant="hero" />
           </Columns>
         )}
       </ProfileHero>
