@@ -1,9 +1,10 @@
 import { seedSampleSeason } from '../../dev/sample/seedSampleSeason';
 import { MAX_BACKUP_SIZE_BYTES } from '../../src/models/backup/backupFormat';
+import { countChangedGames } from '../../src/models/backup/gameRevisions';
 import { RECORD_SCHEMAS } from '../../src/models/schemas/backupSchema';
 import { readBackup } from '../../src/services/backup/backupReader';
 import { createBackup } from '../../src/services/backup/backupService';
-import { describeOmissions, getBackupStatus } from '../../src/services/backup/backupStatus';
+import { describeOmissions, getGameRevisions } from '../../src/services/backup/backupStatus';
 import { saveGame } from '../../src/services/gameService';
 import { getImageUri } from '../../src/services/imageFiles';
 import { recordAction } from '../../src/services/live/liveActionService';
@@ -244,28 +245,31 @@ describe('reading a backup', () => {
 });
 
 describe('games changed since the last backup', () => {
-  async function countChangedGames(changeData) {
-    context.device.advanceTime(1000);
-    const lastBackupAt = context.device.getTime();
-    context.device.advanceTime(1000);
+  async function countGamesChangedBy(changeData) {
+    const { gameRevisions } = await createBackup(context);
     await changeData();
-    return (await getBackupStatus(context, lastBackupAt)).changedGameCount;
+    return countChangedGames(await getGameRevisions(context), gameRevisions);
   }
 
   test('are all the saved games before the first backup', async () => {
-    expect(await getBackupStatus(context, null)).toEqual({ gameCount: 3, changedGameCount: 3 });
+    expect(countChangedGames(await getGameRevisions(context))).toBe(3);
+  });
+
+  test('are none after a backup made with the clock set back', async () => {
+    context.device.advanceTime(-60_000);
+    expect(await countGamesChangedBy(() => {})).toBe(0);
   });
 
   test('include a game of which only a line changed', async () => {
     const lines = [{ playerId: 'grant', assists: 1 }];
-    expect(await countChangedGames(() => saveGame(context, { id: 'individual', lines }))).toBe(1);
+    expect(await countGamesChangedBy(() => saveGame(context, { id: 'individual', lines }))).toBe(1);
   });
 
   test('include a game that was scored live', async () => {
-    expect(await countChangedGames(() => recordAction(context, sessionId, { action: 'save' }))).toBe(1);
+    expect(await countGamesChangedBy(() => recordAction(context, sessionId, { action: 'save' }))).toBe(1);
   });
 
   test('exclude a draft', async () => {
-    expect(await countChangedGames(() => saveGame(context, { id: 'draft', venue: 'Away' }))).toBe(0);
+    expect(await countGamesChangedBy(() => saveGame(context, { id: 'draft', venue: 'Away' }))).toBe(0);
   });
 });

@@ -3,7 +3,7 @@ import { buildApplyPlan } from '../../src/models/live/applyPlan';
 import { buildPlayerLeaders } from '../../src/models/season/leaders';
 import { buildStatSheet } from '../../src/models/season/seasonTables';
 import { getAwardDetail, listAwards } from '../../src/services/awardService';
-import { getBackupStatus } from '../../src/services/backup/backupStatus';
+import { getGameRevisions } from '../../src/services/backup/backupStatus';
 import { getOwnerContacts } from '../../src/services/contactLinkService';
 import { getContactDetail, listContacts } from '../../src/services/contactService';
 import { getGameFormSource } from '../../src/services/gameFormService';
@@ -61,7 +61,7 @@ export const SCREEN_LOADERS = {
   plays: (context) => loadEach(listPlays(context), (id) => getPlay(context, id)),
   packets: listPackets,
   stats: loadStats,
-  backup: (context) => getBackupStatus(context, null),
+  backup: getGameRevisions,
 };
 
 export async function loadEveryScreen(context) {

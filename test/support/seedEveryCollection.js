@@ -9,7 +9,7 @@ import { getLiveSetup } from '../../src/services/live/liveQueryService';
 import { startSession } from '../../src/services/live/liveSessionService';
 import { savePacket } from '../../src/services/packetService';
 import { deletePlayer, savePlayer } from '../../src/services/playerService';
-import { createBlankPlay, renamePlay, savePlaySteps } from '../../src/services/playService';
+import { createBlankPlay, renamePlay, updatePlaySteps } from '../../src/services/playService';
 import { seedGame, seedTeam } from './factories';
 
 /** One-pixel images of different colours. */
@@ -75,7 +75,7 @@ async function seedContactsAndAward(context) {
 async function seedTactics(context) {
   await createBlankPlay(context, { id: 'dodge', fieldType: 'mensHalf' });
   await renamePlay(context, 'dodge', 'Alley dodge');
-  await savePlaySteps(context, 'dodge', [PLAY_STEP]);
+  await updatePlaySteps(context, 'dodge', () => [PLAY_STEP]);
   await savePacket(context, { id: 'packet', name: 'Home opener', gameId: 'applied', playIds: ['dodge'] });
 }
 

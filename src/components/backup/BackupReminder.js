@@ -8,12 +8,11 @@ const REMINDER_GAME_COUNT = 5;
 /** Renders nothing until REMINDER_GAME_COUNT games have changed since the last backup. */
 export function BackupReminder() {
   const navigation = useNavigation();
-  const { lastBackupAt, statusQuery } = useBackupStatus();
-  const changedGameCount = statusQuery.data?.changedGameCount ?? 0;
-  if (statusQuery.error || changedGameCount < REMINDER_GAME_COUNT) return null;
+  const { lastBackup, changedGameCount = 0 } = useBackupStatus();
+  if (changedGameCount < REMINDER_GAME_COUNT) return null;
 
   const message =
-    lastBackupAt === null
+    lastBackup === null
       ? `${changedGameCount} games, and no backup from this device yet.`
       : `${changedGameCount} games have changed since your last backup.`;
   return (

@@ -8,22 +8,20 @@ const UNKNOWN_FIGURE = '—';
 
 /** When the last backup was made, and how many games have changed since. */
 export function BackupStatusCard() {
-  const { lastBackupAt, statusQuery } = useBackupStatus();
-  const status = statusQuery.error ? undefined : statusQuery.data;
-  const hasBackup = lastBackupAt !== null;
+  const { lastBackup, revisionsQuery, gameCount, changedGameCount } = useBackupStatus();
   return (
     <>
       <HeroCard
         eyebrow="Last backup"
-        title={hasBackup ? formatBackupTime(lastBackupAt) : 'No backup yet'}
+        title={lastBackup ? formatBackupTime(lastBackup.createdAt) : 'No backup yet'}
         figures={[
-          { label: 'Games', value: status?.gameCount ?? UNKNOWN_FIGURE },
-          { label: hasBackup ? 'Changed since' : 'Not backed up', value: status?.changedGameCount ?? UNKNOWN_FIGURE },
+          { label: 'Games', value: gameCount ?? UNKNOWN_FIGURE },
+          { label: lastBackup ? 'Changed since' : 'Not backed up', value: changedGameCount ?? UNKNOWN_FIGURE },
         ]}
       />
-      {statusQuery.error && (
+      {revisionsQuery.error && (
         <Panel isCompact>
-          <RecoveryMessage error={statusQuery.error} onRetry={statusQuery.refetch} />
+          <RecoveryMessage error={revisionsQuery.error} onRetry={revisionsQuery.refetch} />
         </Panel>
       )}
     </>

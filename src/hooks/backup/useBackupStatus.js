@@ -1,12 +1,20 @@
-import { getBackupStatus } from '../../services/backup/backupStatus';
+import { countChangedGames } from '../../models/backup/gameRevisions';
+import { getGameRevisions } from '../../services/backup/backupStatus';
 import { useSetting } from '../queries/useSetting';
 import { useStoreQuery } from '../queries/useStoreQuery';
 
-export const useLastBackupTime = () => useSetting('lastBackupAt', null);
+/** The setting that holds `{ createdAt, gameRevisions }` of the last backup, or null. */
+export const useLastBackup = () => useSetting('lastBackup', null);
 
-/** Returns the time of the last backup (null if there is none) and the query of getBackupStatus. */
+/** Returns `{ lastBackup, revisionsQuery }` and, once both have loaded, `gameCount` and `changedGameCount`. */
 export function useBackupStatus() {
-  const { value: lastBackupAt, isPending } = useLastBackupTime();
-  const statusQuery = useStoreQuery('backupStatus', getBackupStatus, lastBackupAt, { enabled: !isPending });
-  return { lastBackupAt, statusQuery };
+  const { value: lastBackup, isPending } = useLastBackup();
+  const revisionsQuery = useStoreQuery('gameRevisions', getGameRevisions);
+  if (isPending || revisionsQuery.isPending || revisionsQuery.error) return { lastBackup, revisionsQuery };
+  return {
+    lastBackup,
+    revisionsQuery,
+    gameCount: Object.keys(revisionsQuery.data).length,
+    changedGameCount: countChangedGames(revisionsQuery.data, lastBackup?.gameRevisions),
+  };
 }

@@ -5,7 +5,7 @@ import { createBackup } from '../../services/backup/backupService';
 import { describeOmissions } from '../../services/backup/backupStatus';
 import { shareExport } from '../../services/exportFiles';
 import { useAsyncAction } from '../useAsyncAction';
-import { useLastBackupTime } from './useBackupStatus';
+import { useLastBackup } from './useBackupStatus';
 import { useProgress } from './useProgress';
 
 const buildIncompletePrompt = (omissionsText) => ({
@@ -24,13 +24,14 @@ const buildFilePrompt = (fileNumber, fileCount) => ({
 export function useCreateBackup() {
   const context = useServiceContext();
   const { requestConfirmation } = useDialogs();
-  const lastBackupTime = useLastBackupTime();
+  const lastBackup = useLastBackup();
   const [progress, trackProgress] = useProgress();
   const [wasShared, setWasShared] = useState(false);
 
   const [shareBackup] = useAsyncAction(async () => {
     setWasShared(false);
-    const { paths, createdAt, omissions } = await trackProgress((onProgress) => createBackup(context, { onProgress }));
+    const backup = await trackProgress((onProgress) => createBackup(context, { onProgress }));
+    const { paths, createdAt, gameRevisions, omissions } = backup;
     const omissionsText = describeOmissions(omissions);
     if (omissionsText && !(await requestConfirmation(buildIncompletePrompt(omissionsText)))) return;
 
@@ -41,7 +42,7 @@ export function useCreateBackup() {
     setWasShared(true);
     // Records that may yet be recovered are not in this backup, so it does not count as the last one.
     const lacksRecoverableRecords = omissions.unreadableCollections.length > 0 || omissions.blockedEntryCount > 0;
-    if (!lacksRecoverableRecords) await lastBackupTime.saveValue(createdAt);
+    if (!lacksRecoverableRecords) await lastBackup.saveValue({ createdAt, gameRevisions });
   });
 
   return { shareBackup, progress, wasShared };

@@ -5,6 +5,7 @@ import {
   MAX_BACKUP_SIZE_BYTES,
 } from '../../models/backup/backupFormat';
 import { createRecordParser } from '../../models/backup/createRecordParser';
+import { computeGameRevisions } from '../../models/backup/gameRevisions';
 import { ValidationError } from '../../models/errors';
 import { toLocalDate } from '../../models/localDate';
 import { createFileName } from '../exportFiles';
@@ -95,12 +96,13 @@ async function writeBackup(writer, { files, recordsByCollection, onProgress }) {
 
 /**
  * Writes every record and image to one or more files in `device.cacheFiles`, in place of the previous backup. Resolves
- * to `{ paths, createdAt, omissions }`; `omissions` counts what could not be read.
+ * to `{ paths, createdAt, gameRevisions, omissions }`; `omissions` counts what could not be read.
  */
 export async function createBackup({ store, device }, { onProgress, maxFileSizeBytes = MAX_BACKUP_SIZE_BYTES } = {}) {
   const { recordsByCollection, unreadableCollections } = await readSnapshot(store);
   const { blockedEntryCount } = store.getStatus();
   const createdAt = device.getTime();
+  const gameRevisions = computeGameRevisions(recordsByCollection);
   const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, unreadableCollections };
   const getPath = (fileNumber) => getBackupPath(header, fileNumber);
   const writer = new BackupWriter(device.cacheFiles, { header, getPath, maxFileSizeBytes });
@@ -108,7 +110,7 @@ export async function createBackup({ store, device }, { onProgress, maxFileSizeB
   await deleteBackupFiles(device.cacheFiles);
   try {
     const { paths, ...counts } = await writeBackup(writer, { files: device.files, recordsByCollection, onProgress });
-    return { paths, createdAt, omissions: { unreadableCollections, blockedEntryCount, ...counts } };
+    return { paths, createdAt, gameRevisions, omissions: { unreadableCollections, blockedEntryCount, ...counts } };
   } catch {
     await deleteBackupFiles(device.cacheFiles);
     throw new ValidationError('The backup could not be written. Free up some storage, then try again.');

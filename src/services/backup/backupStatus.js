@@ -1,20 +1,11 @@
+import { computeGameRevisions, REVISION_COLLECTION_NAMES } from '../../models/backup/gameRevisions';
+import { mapCollections } from '../../models/backup/recordMaps';
 import { formatCount } from '../../utils/text';
 import { COLLECTION_LABELS } from '../store/storageFormat';
 
-const GAME_PART_COLLECTION_NAMES = ['statLines', 'gameEvents', 'liveSessions'];
-
-/**
- * Resolves to `{ gameCount, changedGameCount }`: the saved games, and those whose details, lines, events or live
- * history changed after `lastBackupAt`. With a null `lastBackupAt` every game counts as changed.
- */
-export async function getBackupStatus({ store }, lastBackupAt) {
-  const collections = await store.readCollections(['games', ...GAME_PART_COLLECTION_NAMES]);
-  const hasChanged = (record) => lastBackupAt === null || record.updatedAt > lastBackupAt;
-  const changedParts = GAME_PART_COLLECTION_NAMES.flatMap((name) => collections[name].listAll().filter(hasChanged));
-  const changedPartGameIds = new Set(changedParts.map((record) => record.gameId));
-  const games = collections.games.listBy('status', 'saved');
-  const changedGames = games.filter((game) => hasChanged(game) || changedPartGameIds.has(game.id));
-  return { gameCount: games.length, changedGameCount: changedGames.length };
+export async function getGameRevisions({ store }) {
+  const collections = await store.readCollections(REVISION_COLLECTION_NAMES);
+  return computeGameRevisions(mapCollections(collections, (collection) => collection.listAll()));
 }
 
 /** Words createBackup's `omissions` for the user, such as "stat lines, 2 images". Empty for a complete backup. */
