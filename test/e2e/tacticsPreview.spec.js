@@ -18,12 +18,16 @@ async function openSeededPlay(page) {
   await openPlay(page, 'Untitled play');
 }
 
-/** Plays the first step from its start, and resolves to the `{ width, height }` that each named marker covers. */
-async function measureFirstStepTravel(page, names) {
+async function openPreviewAtDoubleSpeed(page) {
   await pressButton(page, 'Preview');
-  await pressButton(page, 'Next step');
-  await pressButton(page, 'Previous step');
   await pressButton(page, 'Speed 1×');
+}
+
+/** Waits until autoplay reaches the second step, then returns to the first, paused. */
+const rewindPreview = (page) => pressButton(page, 'Previous step');
+
+/** Plays the paused first step, and resolves to the `{ width, height }` that each named marker covers. */
+async function measureFirstStepTravel(page, names) {
   const markers = await Promise.all(names.map((name) => getMarker(page, name).elementHandle()));
   const measurements = markers.map((marker) =>
     marker.evaluate(async (element) => {
@@ -42,6 +46,8 @@ async function measureFirstStepTravel(page, names) {
 
 test('Tactics: Preview takes a runner along the drawn curve, then shows the next note', async ({ page }) => {
   await openSeededPlay(page);
+  await openPreviewAtDoubleSpeed(page);
+  await rewindPreview(page);
   const [travel] = await measureFirstStepTravel(page, ['Player 3']);
   expect(travel.width).toBeGreaterThan(10);
   await expect(getVisibleText(page, 'Finish')).toBeVisible();
@@ -53,6 +59,8 @@ test('Tactics: removing an item in step 2 does not swap the others in Preview', 
   await chooseRadio(page, 'Step 2');
   await clickPoint(page, await getMarkerCenter(page, 'Player 1'));
   await pressButton(page, 'Remove');
+  await openPreviewAtDoubleSpeed(page);
+  await rewindPreview(page);
 
   const noTravel = { width: 0, height: 0 };
   expect(await measureFirstStepTravel(page, ['Player 1', 'Player 2'])).toEqual([noTravel, noTravel]);
@@ -62,6 +70,7 @@ test('Tactics: removing an item in step 2 does not swap the others in Preview', 
 test('Tactics: with reduced motion, Preview changes steps without moving items', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openSeededPlay(page);
+  await openPreviewAtDoubleSpeed(page);
   expect(await measureFirstStepTravel(page, ['Player 3'])).toEqual([{ width: 0, height: 0 }]);
   await expect(getVisibleText(page, 'Finish')).toBeVisible();
 });

@@ -62,7 +62,7 @@ export function StepNoteCard({ editor: { board, applyEdit, startTextEdit } }) {
       </ScrollView>
       {steps.length > 1 && (
         <IconButton
-          icon="swap"
+          icon="reorder"
           label="Reorder step"
           color="muted"
           style={styles.reorderButton}
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1 },
   note: { flexGrow: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: 6 },
-  reorderButton: { alignSelf: 'flex-start', transform: [{ rotate: '90deg' }] },
+  reorderButton: { alignSelf: 'flex-start' },
 });

@@ -46,7 +46,7 @@ function LoadedPlayEditor({ play, onBack, onDuplicated }) {
     showMenu({
       title: play.name,
       items: [
-        !onBack && { icon: 'tactics', label: 'Open full screen', onSelect: () => openRoute('PlayEditor') },
+        !onBack && { icon: 'fullScreen', label: 'Open full screen', onSelect: () => openRoute('PlayEditor') },
         ...menuItems,
         { icon: 'flip', label: 'Flip left to right', onSelect: () => editor.applyEdit(flipPlay) },
         elementItems.length > 0 && {
@@ -101,7 +101,7 @@ export function PlayEditor({ playId, onBack, onDuplicated }) {
 export function PlayEditorScreen({ navigation, route }) {
   // On iOS the swipe-back gesture would take over a left-to-right drag on the board.
   useLayoutEffect(() => {
-    navigation.setOptions({ gestureEnabled: false, fullScreenGestureEnabled: false });
+    navigation.setOptions({ gestureEnabled: false });
   }, [navigation]);
   return (
     <PlayEditor
