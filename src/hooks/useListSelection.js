@@ -13,5 +13,8 @@ export function useListSelection({ items, routeName, paramName }) {
 
   if (!isWideLayout) return { selectedId: null, openItem: (id) => navigation.navigate(routeName, { [paramName]: id }) };
   const selectedItem = items?.find((item) => item.id === requestedId) ?? items?.[0];
-  return { selectedId: selectedItem?.id ?? null, openItem: setRequestedId };
+  const selectedId = selectedItem?.id ?? null;
+  // Storing the fallback keeps the pane on that record when an edit reorders the list.
+  if (selectedId !== null && requestedId === null) setRequestedId(selectedId);
+  return { selectedId, openItem: setRequestedId };
 }

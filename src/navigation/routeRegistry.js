@@ -2,7 +2,7 @@ import { BACKUP_MENU_LINKS, BACKUP_ROUTES } from './routes/backupRoutes';
 import { CONTACT_MENU_LINKS, CONTACT_ROUTES } from './routes/contactRoutes';
 import { GAME_ROUTES, GAME_TABS } from './routes/gameRoutes';
 import { LIVE_ROUTES } from './routes/liveRoutes';
-import { APPEARANCE_MENU_LINK, MORE_ROUTES, MORE_TABS } from './routes/moreRoutes';
+import { APPEARANCE_MENU_LINK, MORE_ROUTES, MORE_TABS, SUPPORT_MENU_LINKS } from './routes/moreRoutes';
 import { ROSTER_MENU_LINKS, ROSTER_ROUTES } from './routes/rosterRoutes';
 import { STATS_ROUTES, STATS_TABS } from './routes/statsRoutes';
 import { TACTICS_ROUTES, TACTICS_TABS } from './routes/tacticsRoutes';
@@ -28,4 +28,5 @@ export const STACK_ROUTES = {
 export const MENU_LINK_GROUPS = {
   people: [...ROSTER_MENU_LINKS, ...CONTACT_MENU_LINKS],
   app: [APPEARANCE_MENU_LINK, ...BACKUP_MENU_LINKS],
+  support: SUPPORT_MENU_LINKS,
 };

@@ -36,6 +36,7 @@ export function DialogCard({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          tabIndex={0}
           contentContainerStyle={styles.body}
         >
           {content}

@@ -4,9 +4,17 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS } from '../../styles/tokens';
 import { Typography } from './Typography';
 
-function AvatarImage({ imageName }) {
+function Monogram({ text }) {
+  return (
+    <Typography variant="number" color="info" allowFontScaling={false}>
+      {text}
+    </Typography>
+  );
+}
+
+function AvatarImage({ imageName, text }) {
   const uri = useImageUri(imageName);
-  return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : <Monogram text={text} />;
 }
 
 /** Shows the stored image `imageName`, or else `text` (initials or a jersey number). */
@@ -14,13 +22,7 @@ export function Avatar({ text, imageName, size = 44 }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
-      {imageName ? (
-        <AvatarImage imageName={imageName} />
-      ) : (
-        <Typography variant="number" color="info" allowFontScaling={false}>
-          {text}
-        </Typography>
-      )}
+      {imageName ? <AvatarImage imageName={imageName} text={text} /> : <Monogram text={text} />}
     </View>
   );
 }

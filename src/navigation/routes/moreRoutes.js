@@ -3,7 +3,10 @@ export const MORE_TABS = {
 };
 
 export const MORE_ROUTES = {
+  About: () => require('../../screens/more/AboutScreen').AboutScreen,
   Appearance: () => require('../../screens/more/AppearanceScreen').AppearanceScreen,
+  Help: () => require('../../screens/more/HelpTopicsScreen').HelpTopicsScreen,
+  Licenses: () => require('../../screens/more/LicensesScreen').LicensesScreen,
 };
 
 export const APPEARANCE_MENU_LINK = {
@@ -12,3 +15,8 @@ export const APPEARANCE_MENU_LINK = {
   label: 'Appearance',
   description: 'System, light or dark',
 };
+
+export const SUPPORT_MENU_LINKS = [
+  { routeName: 'Help', icon: 'help', label: 'Help', description: 'Scoring, stats and backups explained' },
+  { routeName: 'About', icon: 'about', label: 'About', description: 'Version, privacy and licenses' },
+];

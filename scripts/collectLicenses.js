@@ -1,0 +1,33 @@
+// Writes assets/licenses.json, for the About screen, from the bundles that `npm run build:native` last exported.
+const fs = require('node:fs');
+const path = require('node:path');
+const { findPackages, listBundleSources } = require('./bundleSources');
+const { REPOSITORY_ROOT } = require('./runExpo');
+
+const unwrapLines = (text) =>
+  text
+    .trim()
+    .split(/\r?\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n\n');
+
+function readLicense(directory) {
+  const { license, homepage } = JSON.parse(fs.readFileSync(path.join(directory, 'package.json'), 'utf8'));
+  const fileNames = fs.readdirSync(directory).filter((fileName) => /^licen[sc]e/i.test(fileName));
+  const text = fileNames
+    .map((fileName) => unwrapLines(fs.readFileSync(path.join(directory, fileName), 'utf8')))
+    .join('\n\n');
+  return { license, text: text || `Used under the ${license} license. ${homepage ?? ''}`.trim() };
+}
+
+const directoriesByName = findPackages(['ios', 'android'].flatMap((platform) => listBundleSources('phone', platform)));
+const texts = [];
+const packages = [...directoriesByName.keys()].sort().map((name) => {
+  const { license, text } = readLicense(directoriesByName.get(name));
+  if (!texts.includes(text)) texts.push(text);
+  return { id: name, license, textIndex: texts.indexOf(text) };
+});
+fs.writeFileSync(
+  path.join(REPOSITORY_ROOT, 'assets/licenses.json'),
+  `${JSON.stringify({ packages, texts }, null, 2)}\n`,
+);

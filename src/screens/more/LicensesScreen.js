@@ -1,0 +1,23 @@
+import licenses from '../../../assets/licenses.json';
+import { RecordList } from '../../components/layout/RecordList';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ListCard } from '../../components/ui/ListCard';
+import { useDialogs } from '../../context/DialogContext';
+
+export function LicensesScreen({ navigation }) {
+  const { showAlert } = useDialogs();
+  return (
+    <ScreenFrame title="Open-source licenses" onBack={navigation.goBack}>
+      <RecordList
+        items={licenses.packages}
+        renderItem={({ id, license, textIndex }) => (
+          <ListCard
+            title={id}
+            subtitle={license}
+            onPress={() => showAlert({ title: id, message: licenses.texts[textIndex] })}
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+}
