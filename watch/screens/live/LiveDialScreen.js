@@ -121,8 +121,13 @@ function MultiPlayerDial({ liveGame: { session, players, goalkeeperId }, onOpenP
   );
 }
 
-export function LiveDialScreen({ navigation, route }) {
+// Unmounted when the game ends, so that a forgotten scoreboard does not drain the battery.
+function LiveLocks() {
   useLiveLocks();
+  return null;
+}
+
+export function LiveDialScreen({ navigation, route }) {
   const openMenu = () => navigation.navigate('LiveMenu', route.params);
   const openPlayer = (playerId) => navigation.navigate('PlayerDial', { ...route.params, playerId });
 
@@ -130,6 +135,7 @@ export function LiveDialScreen({ navigation, route }) {
     const PlayersDial = liveGame.players.length === 1 ? SinglePlayerDial : MultiPlayerDial;
     return (
       <PlayersDial liveGame={liveGame} onOpenPlayer={openPlayer}>
+        {liveGame.session.state !== 'ended' && <LiveLocks />}
         <ScoreboardHub liveGame={liveGame} />
         <ScoreboardButtons liveGame={liveGame} onOpenMenu={openMenu} />
       </PlayersDial>
