@@ -8,10 +8,9 @@ export function DiscardSessionPill({ gameId, sessionId }) {
   const navigation = useNavigation();
   const context = useServiceContext();
 
-  function handleConfirm() {
-    // The live screens close first, or they would report the removed session as a load failure.
+  async function handleConfirm() {
+    await discardSession(context, sessionId);
     resetStack(navigation, 'GameSummary', { gameId });
-    return discardSession(context, sessionId);
   }
 
   return (

@@ -6,7 +6,6 @@ import { ButtonGrid, RoundButton } from '../../components/RoundButton';
 import { RoundList } from '../../components/RoundList';
 import { useDialCommand } from '../../hooks/useDialCommand';
 import { useGameFlow } from '../../hooks/useGameFlow';
-import { resetStack } from '../../navigation/resetStack';
 import { DiscardSessionPill } from './DiscardSessionPill';
 import { GoalkeeperPill } from './GoalkeeperPill';
 import { LiveBoundary } from './LiveBoundary';
@@ -55,11 +54,7 @@ function LiveMenu({ liveGame, navigation }) {
       <StepPill step={steps.apply} variant="primary" />
       <Pill label="Edit game" icon="edit" onPress={() => openRoute('GameEdit')} />
       <Pill label="Home" icon="back" onPress={navigation.popToTop} />
-      <DiscardSessionPill
-        label="Discard session"
-        sessionId={session.id}
-        onDiscarded={() => resetStack(navigation, 'GameSummary', { gameId: game.id })}
-      />
+      <DiscardSessionPill gameId={game.id} sessionId={session.id} />
     </RoundList>
   );
 }
