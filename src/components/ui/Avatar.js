@@ -14,7 +14,13 @@ function Monogram({ text }) {
 
 function AvatarImage({ imageName, text }) {
   const uri = useImageUri(imageName);
-  return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : <Monogram text={text} />;
+  // Logos are stored as PNG, and must not be cropped.
+  const resizeMode = imageName.endsWith('.png') ? 'contain' : 'cover';
+  return uri ? (
+    <Image source={{ uri }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />
+  ) : (
+    <Monogram text={text} />
+  );
 }
 
 /** Shows the stored image `imageName`, or else `text` (initials or a jersey number). */
