@@ -6,7 +6,7 @@ import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-const ROW_HEIGHT_DP = 34;
+const ROW_HEIGHT_DP = 36;
 const CAPTIONED_ROW_HEIGHT_DP = 44;
 const LABEL_WIDTH_DP = 116;
 const CHARACTER_WIDTH_DP = 8;
@@ -18,6 +18,12 @@ function measureColumn(column, columnIndex, rows) {
     column.abbreviation.length,
   );
   return characterCount * CHARACTER_WIDTH_DP + CELL_PADDING_DP;
+}
+
+/** The label column is hidden from screen readers, so the first cell also carries the row's caption. */
+function describeCell({ label, caption, cells }, column, columnIndex) {
+  const description = `${label}, ${column.label}: ${cells[columnIndex]}`;
+  return caption && columnIndex === 0 ? `${description}, ${caption}` : description;
 }
 
 function HeaderCell({ column, sort, onSort, style }) {
@@ -111,8 +117,8 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
           </Typography>
         </View>
         {rows.map((row) => (
-          <View key={row.key} style={[styles.row, styles.bodyRow, rowSize]}>
-            <Typography variant="smallBold" numberOfLines={1}>
+          <View key={row.key} style={[styles.labelCell, styles.bodyRow, rowSize]}>
+            <Typography variant="smallBold" numberOfLines={row.caption ? 1 : 2}>
               {row.label}
             </Typography>
             {Boolean(row.caption) && (
@@ -136,7 +142,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
                 <Typography
                   key={column.key}
                   role="cell"
-                  aria-label={`${row.label}, ${column.label}: ${row.cells[index]}`}
+                  aria-label={describeCell(row, column, index)}
                   variant={row.isTotal || column.isTotal ? 'smallBold' : 'small'}
                   style={[styles.cellText, cellSizes[index]]}
                 >
@@ -166,6 +172,7 @@ const useStyles = createThemedStyles((palette) => ({
   },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  labelCell: { justifyContent: 'center' },
   bodyRow: { borderTopWidth: 1, borderTopColor: palette.edge },
   cellText: { paddingRight: 6, textAlign: 'right', fontVariant: ['tabular-nums'] },
   sortButton: { justifyContent: 'center' },
