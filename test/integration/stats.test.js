@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { FIGURES } from '../../src/models/figures';
 import { formatWinLossRecord } from '../../src/models/game';
-import { buildCareer, buildGameLog, buildStatSheet, sortTable } from '../../src/models/season/seasonTables';
+import {
+  buildCareer,
+  buildGameLog,
+  buildStatSheet,
+  moveResultToCaption,
+  sortTable,
+} from '../../src/models/season/seasonTables';
 import { computePlayerTotals } from '../../src/models/season/seasonTotals';
 import { EMPTY_FILTER } from '../../src/models/season/statsFilter';
 import { getStats, getStatsOverview } from '../../src/services/statsService';
@@ -196,6 +202,11 @@ describe('filter', () => {
   test('a game log runs newest first, with the year when it spans years', async () => {
     const { field } = buildGameLog(await loadSeasonStats(games, { playerId: 'grant', teamId: 'hawks' }));
     expect(listLabels(field)).toEqual(['Apr 1 ’27 Opponent 3', 'May 1 ’26 Opponent 1', 'Total']);
+  });
+
+  test('a game log’s results can be captions', async () => {
+    const { field } = buildGameLog(await loadSeasonStats(games, { season: '2027' }));
+    expect(moveResultToCaption(field).rows.map((row) => row.caption)).toEqual(['W 10–5', 'W 10–5', '2–0–0']);
   });
 
   test('a career has a row per season', async () => {

@@ -1,11 +1,13 @@
 import { useDialogs } from '../../context/DialogContext';
-import { buildCareer, buildGameLog, buildStatSheet } from '../../models/season/seasonTables';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { buildCareer, buildGameLog, buildStatSheet, moveResultToCaption } from '../../models/season/seasonTables';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { PagedTable } from './PagedTable';
 
 function TablePanel({ title, table, ...tableProps }) {
   const { showAlert } = useDialogs();
+  const isWideLayout = useIsWideLayout();
   const keyText = table.columns
     .filter((column) => column.abbreviation !== column.label)
     .map((column) => `${column.abbreviation}: ${column.label}`)
@@ -22,11 +24,11 @@ function TablePanel({ title, table, ...tableProps }) {
   return (
     <Panel
       title={title}
-      subtitle={hasGaa ? 'GAA is per 60 minutes' : 'Swipe for more, tap a heading to sort'}
+      subtitle={hasGaa ? 'GAA is per 60 minutes' : 'Tap a heading to sort'}
       action={keyButton}
       isCompact
     >
-      <PagedTable label={title} table={table} {...tableProps} />
+      <PagedTable label={title} table={isWideLayout ? table : moveResultToCaption(table)} {...tableProps} />
     </Panel>
   );
 }

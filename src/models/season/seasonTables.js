@@ -86,6 +86,15 @@ export function buildGameLog(stats) {
   return buildTables({ firstColumn: RESULT_COLUMN, rows: listGameRows(stats).reverse(), totals: stats.totals });
 }
 
+/** Turns the result column of a game log's `table`, if it has one, into a caption under each row's label. */
+export function moveResultToCaption({ columns, rows }) {
+  if (columns[0] !== RESULT_COLUMN) return { columns, rows };
+  return {
+    columns: columns.slice(1),
+    rows: rows.map(({ cells: [caption, ...cells], ...row }) => ({ ...row, caption, cells })),
+  };
+}
+
 /** One row per season, oldest first, then the career. */
 export function buildCareer({ entries, keptGameIds, totals }) {
   const rows = computeGroupTotals(entries, keptGameIds, (entry) => entry.game.season).map((group) => ({
