@@ -1,6 +1,7 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DIALOG_COMPONENTS } from './src/components/dialogs/dialogComponents';
 import { FontLoader } from './src/components/layout/FontLoader';
+import { ProStatusSync } from './src/components/pro/ProStatusSync';
 import { DialogProvider } from './src/context/DialogContext';
 import { PaletteProvider } from './src/context/PaletteContext';
 import { ServiceProvider } from './src/context/ServiceContext';
@@ -15,6 +16,7 @@ export function App({ device }) {
             <DialogProvider components={DIALOG_COMPONENTS}>
               <RootNavigator />
             </DialogProvider>
+            <ProStatusSync />
           </FontLoader>
         </PaletteProvider>
       </ServiceProvider>

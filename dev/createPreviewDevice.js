@@ -7,6 +7,7 @@ import { browserPhotos } from './standIns/browserPhotos';
 import { createBrowserFiles } from './standIns/createBrowserFiles';
 import { createBrowserPrinter } from './standIns/createBrowserPrinter';
 import { createBrowserSharing } from './standIns/createBrowserSharing';
+import { createPretendProStore } from './standIns/createPretendProStore';
 
 const ignoreCall = () => {};
 
@@ -34,6 +35,7 @@ export function createPreviewDevice() {
     links: browserLinks,
     photos: browserPhotos,
     printer: createBrowserPrinter(cacheFiles),
+    proStore: createPretendProStore(new URLSearchParams(window.location.search).get('store')),
     sharing: createBrowserSharing(cacheFiles),
     systemAppearance: {
       setColorScheme: (appearance) =>

@@ -7,6 +7,7 @@ import { createFiles } from './files';
 import { links } from './links';
 import { photos } from './photos';
 import { createPrinter } from './printer';
+import { createProStore } from './proStore/createProStore';
 import { createSharing } from './sharing';
 import { systemAppearance } from './systemAppearance';
 
@@ -21,6 +22,7 @@ export function createPhoneDevice() {
     links,
     photos,
     printer: createPrinter(cacheFiles),
+    proStore: createProStore(),
     sharing: createSharing(cacheFiles),
     systemAppearance,
   };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFixedProStore } from './createFixedProStore';
 import { createMemoryFiles } from './createMemoryFiles';
 
 export const TEST_START_TIME_MS = Date.UTC(2027, 3, 10, 12);
@@ -19,6 +20,7 @@ export function createMemoryDevice({ startTimeMs = TEST_START_TIME_MS, ...overri
     createId: () => randomUUID(),
     files: createMemoryFiles(),
     cacheFiles,
+    proStore: createFixedProStore(),
     settings: {
       getItem: async (key) => settings.get(key) ?? null,
       setItem: async (key, value) => settings.set(key, value),

@@ -1,0 +1,33 @@
+import { RECRUITING_SHEET_THUMBNAIL, SEASON_BOOK_THUMBNAIL, SHOT_CHART_THUMBNAIL } from '../../drawing/proThumbnails';
+
+const openStatsTab = (navigation) => navigation.popTo('Tabs', { screen: 'Stats' });
+
+export const PRO_FEATURES = [
+  {
+    key: 'recruitingSheet',
+    title: 'Recruiting sheet',
+    description: 'One page to send to coaches: photo, position, stats by season and career, a trend and awards.',
+    directions: 'Open a player and tap Share stats.',
+    thumbnail: RECRUITING_SHEET_THUMBNAIL,
+    linkLabel: 'Choose a player',
+    openFeature: (navigation) => navigation.navigate('PlayerList'),
+  },
+  {
+    key: 'seasonBook',
+    title: 'Season book',
+    description: 'The whole season as one PDF to keep: a cover, results, leaders, charts and every box score.',
+    directions: 'In Stats, tap Season book.',
+    thumbnail: SEASON_BOOK_THUMBNAIL,
+    linkLabel: 'Choose a season',
+    openFeature: openStatsTab,
+  },
+  {
+    key: 'shotCharts',
+    title: 'Season shot charts',
+    description: 'Where the goals come from, for any player or season, with the percentage from each zone.',
+    directions: 'Turn on shot locations in live setup, then see them in Stats.',
+    thumbnail: SHOT_CHART_THUMBNAIL,
+    linkLabel: 'Open Stats',
+    openFeature: openStatsTab,
+  },
+];
