@@ -18,5 +18,7 @@ export function createTrackingContext({ store, device }, name) {
 export function invalidateByCollections(client, collectionNames) {
   const isAffected = ({ queryKey: [name] }) =>
     collectionNames.some((collectionName) => collectionsByQueryName.get(name)?.has(collectionName));
+  // Invalidation does not restart a query's first fetch, which may already have read the old records.
+  client.cancelQueries({ predicate: (query) => query.state.status === 'pending' && isAffected(query) });
   return client.invalidateQueries({ predicate: isAffected });
 }
