@@ -1,6 +1,6 @@
-const fs = require('node:fs');
-const path = require('node:path');
-const { REPOSITORY_ROOT, runExpo } = require('./runExpo');
+const licenses = require('../assets/licenses.json');
+const { findPackages, getOutputDirectory, listBundleSources } = require('./bundleSources');
+const { runExpo } = require('./runExpo');
 
 const TOOLING_SOURCE = /^(dev|test)\/|node_modules\/(react-native-web|react-dom|idb-keyval)\//;
 
@@ -24,30 +24,25 @@ const TARGETS = [
   },
 ];
 
-/** Lists the repository-relative paths of the modules in a bundle, from its source map. */
-function listBundleSources(outputDirectory, platform) {
-  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
-  return fs
-    .readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(fs.readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources)
-    .map((source) => source.replace(REPOSITORY_ROOT, '').replace(/^(\/|\.\.\/)+/, ''));
-}
-
 function checkBundle(label, sources, forbiddenSources) {
   if (!sources.includes('src/services/store/Store.js')) {
     throw new Error(`${label}: the source map has no repository-relative paths, so the bundle cannot be checked`);
   }
   const violations = sources.filter((source) => forbiddenSources.some((pattern) => pattern.test(source)));
   if (violations.length > 0) throw new Error(`${label} contains forbidden modules:\n${violations.join('\n')}`);
+  const unlistedNames = [...findPackages(sources).keys()].filter(
+    (name) => !licenses.packages.some(({ id }) => id === name),
+  );
+  if (unlistedNames.length > 0) {
+    throw new Error(`assets/licenses.json lacks ${unlistedNames.join(', ')}. Run: node scripts/collectLicenses.js`);
+  }
   console.log(`${label}: ${sources.length} modules, none of them forbidden`);
 }
 
 for (const { name, projectRoot, platforms, forbiddenSources } of TARGETS) {
-  const outputDirectory = path.join(REPOSITORY_ROOT, 'dist/native', name);
   const platformArgs = platforms.flatMap((platform) => ['--platform', platform]);
-  runExpo(['export', '--source-maps', ...platformArgs, '--output-dir', outputDirectory, projectRoot]);
+  runExpo(['export', '--source-maps', ...platformArgs, '--output-dir', getOutputDirectory(name), projectRoot]);
   for (const platform of platforms) {
-    checkBundle(`${name} ${platform} bundle`, listBundleSources(outputDirectory, platform), forbiddenSources);
+    checkBundle(`${name} ${platform} bundle`, listBundleSources(name, platform), forbiddenSources);
   }
 }
