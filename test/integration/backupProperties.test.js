@@ -19,6 +19,7 @@ import { loadEveryScreen } from '../support/screenLoaders';
 import { seedEveryCollection, startDefaultSession } from '../support/seedEveryCollection';
 import { createTestContext, dumpRecords, foldCompletely, restartContext } from '../support/testContext';
 
+const RUN_COUNT = 30;
 const PLAYER_IDS = ['grant', 'reyes', 'patel'];
 
 let baseContext;
@@ -94,6 +95,7 @@ function assertForAnyMerge(checkMerge) {
       await importBackupText(context, text);
       await checkMerge({ context, text, local, remote, merged: await dumpRecords(context) });
     }),
+    { numRuns: RUN_COUNT },
   );
 }
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
@@ -7,6 +8,8 @@ import { shareExport } from '../../services/exportFiles';
 import { useAsyncAction } from '../useAsyncAction';
 import { useLastBackup } from './useBackupStatus';
 import { useProgress } from './useProgress';
+
+const IN_PROGRESS_ALERT = { title: 'Still writing the backup', message: 'Stay on this screen until it is done.' };
 
 const buildIncompletePrompt = (omissionsText) => ({
   title: 'This backup is incomplete',
@@ -23,10 +26,12 @@ const buildFilePrompt = (fileNumber, fileCount) => ({
 /** Returns `{ shareBackup, progress, wasShared }`. `shareBackup()` writes a backup and shares each of its files. */
 export function useCreateBackup() {
   const context = useServiceContext();
-  const { requestConfirmation } = useDialogs();
+  const { requestConfirmation, showAlert } = useDialogs();
   const lastBackup = useLastBackup();
   const [progress, trackProgress] = useProgress();
   const [wasShared, setWasShared] = useState(false);
+  // Leaving and returning would allow a second backup to write to the same file.
+  usePreventRemove(progress !== null, () => showAlert(IN_PROGRESS_ALERT));
 
   const [shareBackup] = useAsyncAction(async () => {
     setWasShared(false);

@@ -14,8 +14,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { readBackup } from '../../services/backup/backupReader';
 import { ImportReview } from './ImportReview';
 
-function CreateBackupPanel() {
-  const { shareBackup, progress, wasShared } = useCreateBackup();
+function CreateBackupPanel({ onBackUp, progress, wasShared }) {
   return (
     <Panel title="Back up">
       <Typography color="muted">Puts every record and image in a file, to keep on a drive or a computer.</Typography>
@@ -25,7 +24,7 @@ function CreateBackupPanel() {
         message="It includes your contacts and private notes, so share it with care."
       />
       {progress === null ? (
-        <Button label="Back up now" icon="backup" onPress={shareBackup} />
+        <Button label="Back up now" icon="backup" onPress={onBackUp} />
       ) : (
         <ProgressBar label="Writing the backup" fraction={progress} />
       )}
@@ -56,6 +55,7 @@ function ChooseBackupPanel({ onBackupRead }) {
 }
 
 export function BackupScreen({ navigation }) {
+  const { shareBackup, progress, wasShared } = useCreateBackup();
   // State rather than a route parameter, because a parsed backup can take up a hundred megabytes.
   const [backup, setBackup] = useState(null);
   if (backup) return <ImportReview backup={backup} onClose={() => setBackup(null)} />;
@@ -64,7 +64,7 @@ export function BackupScreen({ navigation }) {
     <ScreenFrame title="Backup & Import" onBack={navigation.goBack}>
       <ScrollBody>
         <BackupStatusCard />
-        <CreateBackupPanel />
+        <CreateBackupPanel onBackUp={shareBackup} progress={progress} wasShared={wasShared} />
         <ChooseBackupPanel onBackupRead={setBackup} />
       </ScrollBody>
     </ScreenFrame>

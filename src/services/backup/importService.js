@@ -6,7 +6,7 @@ import { getImagePath, listImageNames } from '../imageFiles';
 import { COLLECTION_NAMES } from '../store/storageFormat';
 import { createProgressCounter } from './batching';
 
-const TEMPORARY_IMAGE_NAME = 'import.tmp';
+const getTemporaryName = (imageName) => `${imageName}.tmp`;
 
 const planMerge = (collections, backup) =>
   buildMergePlan(
@@ -44,7 +44,7 @@ async function listImagesToAdd({ store, device }, backup) {
 
 // Written under a temporary name first, so that a stop cannot leave a partial file that a record names.
 async function writeImage(files, { name, base64 }) {
-  const [temporaryPath, path] = [TEMPORARY_IMAGE_NAME, name].map(getImagePath);
+  const [temporaryPath, path] = [getTemporaryName(name), name].map(getImagePath);
   await files.writeBase64(temporaryPath, base64);
   if (await files.hasFile(path)) await files.deleteFile(path);
   await files.moveFile(temporaryPath, path);
@@ -64,7 +64,8 @@ async function writeImages(context, images, advanceProgress) {
       await advanceProgress(1);
     }
   } catch {
-    await deleteUnusedImages(context, [TEMPORARY_IMAGE_NAME, ...images.map((image) => image.name)]);
+    const fileNames = images.flatMap(({ name }) => [name, getTemporaryName(name)]);
+    await deleteUnusedImages(context, fileNames);
     throw new ValidationError(
       'The backup’s images could not be saved, so nothing was imported. Free up some storage, then try again.',
     );
