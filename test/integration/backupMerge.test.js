@@ -155,6 +155,13 @@ describe('games', () => {
     expect(await getRecord('games', 'individual')).toMatchObject({ mode: 'coach', playerIds: ['grant', 'patel'] });
   });
 
+  test('an individual draft that already has two players gains every incoming line', async () => {
+    await saveGame(local, { id: 'draft', lines: [{ playerId: 'reyes' }] });
+    await saveGame(remote, { id: 'draft', lines: [{ playerId: 'patel' }] });
+    await importRemote();
+    expect((await getRecord('games', 'draft')).playerIds).toEqual(['grant', 'reyes', 'patel']);
+  });
+
   test('a saved game that gains an invalid draft line becomes a draft', async () => {
     await saveGame(local, { id: 'draft', status: 'saved', lines: [{ playerId: 'grant', shots: 4 }] });
     await saveGame(advanceClock(remote), { id: 'draft', lines: [{ playerId: 'grant', goals: 5 }] });

@@ -2,18 +2,19 @@ import { deriveGameFields, listLockedPlayerIds } from '../game';
 import { statLineInputSchema } from '../schemas/statLineSchema';
 import { createLookup, updateFields } from './recordMaps';
 
+const needsCoachMode = (game, lines) =>
+  game.mode === 'individual' && (lines.length > 1 || lines.some((line) => line.playerId === null));
+
 /** An older backup must not bring back the player whom the user has since replaced in an individual game. */
 function skipSupersededLines({ local, merged }, game, lines, sessions) {
-  const isLocalLine = (line) => local.statLines.has(line.id);
-  if (game.mode !== 'individual' || game !== local.games.get(game.id) || !lines.some(isLocalLine)) return;
+  if (game.mode !== 'individual' || game !== local.games.get(game.id)) return;
+  const localLines = lines.filter((line) => local.statLines.has(line.id));
+  if (localLines.length === 0 || needsCoachMode(game, localLines)) return;
   const lockedPlayerIds = listLockedPlayerIds(sessions);
-  const addedLines = lines.filter((line) => !isLocalLine(line));
+  const addedLines = lines.filter((line) => !local.statLines.has(line.id));
   if (addedLines.some((line) => lockedPlayerIds.includes(line.playerId))) return;
   for (const line of addedLines) merged.statLines.delete(line.id);
 }
-
-const needsCoachMode = (game, lines) =>
-  game.mode === 'individual' && (lines.length > 1 || lines.some((line) => line.playerId === null));
 
 /** A line that was last saved in a draft has not been checked against the counter rules. */
 function needsDraftStatus({ local, incoming }, game, lines) {
