@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { getFieldErrors } from '../models/validation';
 import { isEmptyObject, pickChangedFields } from '../utils/collections';
+import { useFormValues } from './useFormValues';
 
 /** Form state validated by the zod `schema`. `changes` holds only the fields that differ from `initialValues`. */
 export function useForm(schema, initialValues) {
   const [baseline] = useState(initialValues);
-  const [values, setValues] = useState(initialValues);
+  const { values, setValues, setIsFrozen } = useFormValues(initialValues);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const changes = pickChangedFields(baseline, values);
@@ -26,6 +27,7 @@ export function useForm(schema, initialValues) {
     isDirty: !isEmptyObject(changes),
     submitError: wasSubmitted ? Object.values(allErrors)[0] : undefined,
     setFields,
+    setIsFrozen,
     validateForm,
     getFieldProps: (field) => ({
       value: values[field],

@@ -11,15 +11,31 @@ const DISCARD_PROMPT = {
   isDestructive: true,
 };
 
+/** Resolves once the screen of `navigation` is focused, and never if it was removed. */
+function waitForFocus(navigation) {
+  if (navigation.isFocused()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 /**
  * Returns `[submitForm, isSaving]` for a form screen. `submitForm(...args)` validates `form`, awaits `saveChanges()`
  * at most once, then calls `onSaved(result, ...args)`, which by default goes back. Leaving a dirty form awaits
- * `confirmExit()`, which by default asks before discarding.
+ * `confirmExit()`, which by default asks before discarding. `form.setIsFrozen` comes from useFormValues.
  */
 export function useFormSubmit({ form, saveChanges, onSaved, confirmExit }) {
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
   const isSubmittedRef = useRef(false);
+
+  function setIsSubmitted(isSubmitted) {
+    isSubmittedRef.current = isSubmitted;
+    form.setIsFrozen?.(isSubmitted);
+  }
 
   const [handleExit] = useAsyncAction(async (action) => {
     const mayExit =
@@ -31,12 +47,12 @@ export function useFormSubmit({ form, saveChanges, onSaved, confirmExit }) {
   return useAsyncAction(async (...args) => {
     if (isSubmittedRef.current || !form.validateForm()) return;
     // Set before the write completes: the store keeps a failed save for Retry, so leaving discards nothing.
-    isSubmittedRef.current = true;
+    setIsSubmitted(true);
     const result = await saveChanges().catch((error) => {
-      isSubmittedRef.current = false;
+      setIsSubmitted(false);
       throw error;
     });
-    if (!navigation.isFocused()) return;
+    await waitForFocus(navigation);
     if (onSaved) onSaved(result, ...args);
     else navigation.goBack();
   });
