@@ -1,9 +1,9 @@
 import { computeTotals, defineCount, FIGURES, findKeptGameIds } from './figures';
-import { sortLinesByJersey } from './game';
+import { isTeamShutout, sortLinesByJersey } from './game';
 import { sumInfractions } from './gameEvent';
 import { formatDuration } from './gameFormat';
 import { formatPlayerLabel } from './player';
-import { hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
+import { createStatLine, hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
 import { STATS } from './stats';
 
 /** Field columns in order. A group with `shownIfAny` appears only when one of those figures has a value. */
@@ -45,14 +45,25 @@ export function listFieldColumns(totals) {
   return FIELD_COLUMN_GROUPS.filter(isShown).flatMap((group) => group.keys.map((key) => FIGURES[key]));
 }
 
+/** Adds an empty line for each of `playerIds` (null for the Team line) that has none among `lines`. */
+function addMissingLines(lines, playerIds) {
+  const missingIds = playerIds.filter((playerId) => !lines.some((line) => line.playerId === playerId));
+  return [...lines, ...missingIds.map((playerId) => createStatLine({ gameId: lines[0]?.gameId, playerId }))];
+}
+
 /**
  * Builds one game's tables, for screens and reports alike. `field` and `goalkeepers` are `{ columns, rows }` as
  * DataTable takes them, or null when they have no row. A player appears in both if their counters call for it.
+ * Without `game`, whose score may include empty-net goals, the total's shutout goes by `lines` alone.
  */
-export function buildBoxScore({ lines, events = [], playersById }) {
+export function buildBoxScore({ game, lines, events = [], playersById }) {
   const keptGameIds = findKeptGameIds(lines);
-  const sortedLines = sortLinesByJersey(lines, playersById);
-  const isAbsent = (line) => line.playerId !== null && line.didNotPlay && !hasAnyCounter(line);
+  const infractions = events.filter((event) => sumInfractions([event]).penalties > 0);
+  const penalizedPlayerIds = [...new Set(infractions.map((event) => event.playerId))];
+  // Every penalty needs a row, so that the rows add up to the total.
+  const sortedLines = sortLinesByJersey(addMissingLines(lines, penalizedPlayerIds), playersById);
+  const isAbsent = (line) =>
+    line.playerId !== null && line.didNotPlay && !hasAnyCounter(line) && !penalizedPlayerIds.includes(line.playerId);
   const shownLines = sortedLines.filter((line) => !isAbsent(line));
 
   function buildTable(tableLines, columns) {
@@ -69,16 +80,13 @@ export function buildBoxScore({ lines, events = [], playersById }) {
     }));
     if (rows.length > 1) {
       const totals = computeTotals(tableLines, keptGameIds);
-      // One game is at most one shutout for the team, however many goalkeepers shared it.
-      const teamTotals = { ...totals, shutouts: isShutout(totals) ? 1 : 0 };
+      const hasShutout = game ? isTeamShutout(game, tableLines) : isShutout(totals);
+      const teamTotals = { ...totals, shutouts: hasShutout ? 1 : 0 };
       rows.push({ key: 'total', label: 'Total', isTotal: true, cells: formatCells(teamTotals, events) });
     }
     return { columns, rows };
   }
 
-  const penalizedPlayerIds = events
-    .filter((event) => sumInfractions([event]).penalties > 0)
-    .map((event) => event.playerId);
   const fieldColumns = [
     ...listFieldColumns(computeTotals(lines)),
     ...(penalizedPlayerIds.length > 0 ? PENALTY_COLUMNS : []),

@@ -1,7 +1,7 @@
-import { DEFAULT_FORMAT } from './gameFormat';
+import { DEFAULT_FORMAT, FORMAT_PRESETS } from './gameFormat';
 import { getYear } from './localDate';
 import { comparePlayersByJersey } from './player';
-import { hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
+import { getSecondsInGoal, hasAnyCounter, hasGoalkeeperCounters, isShutout } from './statLine';
 
 export const RESULT_LABELS = { win: 'Win', loss: 'Loss', tie: 'Tie' };
 export const NO_SCORE_LABEL = 'No score yet';
@@ -54,9 +54,27 @@ export const listLockedPlayerIds = (sessions) => [...new Set(sessions.flatMap((s
 export const isGamePlayed = (game, line) =>
   game.status === 'saved' && !line.didNotPlay && (hasScore(game) || hasAnyCounter(line));
 
-/** Whether one of `lines` has a shutout although the opponent scored or another goalkeeper also played. */
+const getRegulationSec = (format) => format.periods * format.periodLengthMin * 60;
+
+function coversRegulation(game, line) {
+  const secondsInGoal = getSecondsInGoal(line);
+  if (secondsInGoal >= getRegulationSec(getGameFormat(game))) return true;
+  return !game.format && FORMAT_PRESETS.some((preset) => getRegulationSec(preset) === secondsInGoal);
+}
+
+/** Whether `line`, one of the game's `lines`, is a shutout by the only goalkeeper of the whole game. */
+export const isFullShutout = (game, lines, line) =>
+  isShutout(line) &&
+  game.theirScore === 0 &&
+  coversRegulation(game, line) &&
+  lines.filter(hasGoalkeeperCounters).length === 1;
+
 export const hasPartialShutout = (game, lines) =>
-  lines.some(isShutout) && (game.theirScore > 0 || lines.filter(hasGoalkeeperCounters).length > 1);
+  lines.some((line) => isShutout(line) && !isFullShutout(game, lines, line));
+
+/** A game with this `score` is at most one shutout for the team, however many goalkeepers shared it. */
+export const isTeamShutout = (score, lines) =>
+  hasScore(score) && score.theirScore === 0 && lines.some(isShutout) && lines.every((line) => line.goalsAllowed === 0);
 
 /** Totals the saved games that have a score. */
 export function computeWinLossRecord(games) {

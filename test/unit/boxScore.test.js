@@ -93,6 +93,22 @@ test('penalty time sums only our infractions', () => {
   expect(listCells(field, 'penaltyTime')).toEqual(['1:30', '0:00', '1:30']);
 });
 
+test('a bench penalty has a Team row although the game has no Team line', () => {
+  const events = [{ type: 'infraction', side: 'us', playerId: null, durationSec: 30 }];
+  const { field } = buildTables([{ playerId: 'Grant' }], events);
+  expect(listLabels(field)).toEqual(['#22 Grant', 'Team', 'Total']);
+  expect(listCells(field, 'penalties')).toEqual(['0', '1', '1']);
+});
+
+test('an empty-net goal denies the team its shutout', () => {
+  const { goalkeepers } = buildBoxScore({
+    game: { ourScore: 5, theirScore: 1 },
+    lines: ['Reyes', 'Shaw'].map((playerId) => buildStatLine({ playerId, minutes: 23 })),
+    playersById: PLAYERS_BY_ID,
+  });
+  expect(listCells(goalkeepers, 'shutouts')).toEqual(['1', '1', '0']);
+});
+
 test('goal events do not feed the totals', () => {
   const { field } = buildTables([{ playerId: 'Grant' }], [{ type: 'goal', side: 'us', playerId: 'Grant' }]);
   expect(listCells(field, 'goals')).toEqual(['0']);

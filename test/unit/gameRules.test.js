@@ -30,6 +30,7 @@ test.each([
 test.each([
   [0, [{ minutes: 48 }], false],
   [2, [{ minutes: 12 }], true],
+  [0, [{ minutes: 24 }], true],
   [0, [{ minutes: 24 }, { minutes: 24 }], true],
 ])('hasPartialShutout with theirScore=%i and lines %j is %s', (theirScore, lines, expected) => {
   expect(hasPartialShutout(buildGame({ theirScore }), lines.map(buildStatLine))).toBe(expected);

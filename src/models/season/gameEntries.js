@@ -1,35 +1,22 @@
 import { groupBy } from '../../utils/collections';
-import { getGameFormat, hasScore, isGamePlayed } from '../game';
-import { FORMAT_PRESETS } from '../gameFormat';
-import { getSecondsInGoal, hasAnyCounter, hasGoalkeeperCounters, isShutout } from '../statLine';
+import { hasScore, isFullShutout, isGamePlayed, isTeamShutout } from '../game';
+import { hasAnyCounter, isShutout } from '../statLine';
 
 // An entry is what one game adds to the totals of a team or of one player:
 // `{ game, lines, infractions, isPlayed, isShutout, isFullShutout }`.
-
-const getRegulationSec = (format) => format.periods * format.periodLengthMin * 60;
-
-function coversRegulation(game, line) {
-  const secondsInGoal = getSecondsInGoal(line);
-  if (secondsInGoal >= getRegulationSec(getGameFormat(game))) return true;
-  return !game.format && FORMAT_PRESETS.some((preset) => getRegulationSec(preset) === secondsInGoal);
-}
 
 /** Builds the team's entry for a saved `game`. Empty lines that are not a game played are dropped. */
 export function createGameEntry(game, lines, events) {
   const countedLines = lines.filter((line) => isGamePlayed(game, line) || hasAnyCounter(line));
   const infractions = events.filter((event) => event.type === 'infraction' && event.side === 'us');
-  const isTeamShutout =
-    hasScore(game) &&
-    game.theirScore === 0 &&
-    countedLines.some(isShutout) &&
-    countedLines.every((line) => line.goalsAllowed === 0);
+  const hasShutout = isTeamShutout(game, countedLines);
   return {
     game,
     lines: countedLines,
     infractions,
     isPlayed: hasScore(game) || countedLines.length > 0 || infractions.length > 0,
-    isShutout: isTeamShutout,
-    isFullShutout: isTeamShutout,
+    isShutout: hasShutout,
+    isFullShutout: hasShutout,
   };
 }
 
@@ -43,11 +30,7 @@ function createPlayerEntry(entry, playerId, line, infractions) {
     infractions,
     isPlayed: line !== undefined && isGamePlayed(game, line),
     isShutout: hasShutout,
-    isFullShutout:
-      hasShutout &&
-      game.theirScore === 0 &&
-      coversRegulation(game, line) &&
-      entry.lines.filter(hasGoalkeeperCounters).length === 1,
+    isFullShutout: hasShutout && isFullShutout(game, entry.lines, line),
   };
 }
 
