@@ -47,6 +47,10 @@ export function getStatLineHints(line) {
   if (line.shotsFaced > line.saves + line.goalsAllowed) {
     hints.shotsFaced = 'More than saves plus goals allowed. Count only shots on goal.';
   }
+  if (line.goalsAllowed > 0 && getSecondsInGoal(line) === 0) {
+    hints.minutes = 'Add the time in goal, or the season’s GAA will be too high.';
+  }
+  if (line.freePositionGoals > line.goals) hints.freePositionGoals = 'Count these under Goals too.';
   if (line.didNotPlay && hasAnyCounter(line))
     hints.didNotPlay = 'This line has stats, but will not count as a game played.';
   return hints;

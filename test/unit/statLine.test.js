@@ -33,8 +33,10 @@ test.each([
 });
 
 test.each([
-  [{ saves: 10, goalsAllowed: 2, shotsFaced: 12 }, []],
-  [{ saves: 10, goalsAllowed: 2, shotsFaced: 13 }, ['shotsFaced']],
+  [{ saves: 10, goalsAllowed: 2, shotsFaced: 12, minutes: 48 }, []],
+  [{ saves: 10, goalsAllowed: 2, shotsFaced: 13, minutes: 48 }, ['shotsFaced']],
+  [{ goalsAllowed: 2, shotsFaced: 2 }, ['minutes']],
+  [{ freePositionGoals: 1, freePositionShots: 1, shots: 1 }, ['freePositionGoals']],
   [{ didNotPlay: true, assists: 1 }, ['didNotPlay']],
 ])('%j has hints on %j', (counters, fields) => {
   expect(Object.keys(getStatLineHints(buildStatLine(counters)))).toEqual(fields);
