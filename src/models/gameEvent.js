@@ -1,5 +1,5 @@
 import { getGameFormat, hasScore } from './game';
-import { formatPeriod } from './gameFormat';
+import { formatPeriod, getPeriodLengthSec } from './gameFormat';
 
 export const EVENT_TYPE_LABELS = { goal: 'Goal', infraction: 'Infraction', timeout: 'Timeout', other: 'Other' };
 
@@ -15,6 +15,12 @@ export const GAME_EVENT_DEFAULTS = {
 };
 
 export const compareByGameTime = (left, right) => left.period - right.period || left.clockSec - right.clockSec;
+
+/** Events are entered as time left but stored as time elapsed, so a new period length shifts their `clockSec`. */
+export function convertEventTime(event, previousFormat, format) {
+  const offsetSec = getPeriodLengthSec(format, event.period) - getPeriodLengthSec(previousFormat, event.period);
+  return { ...event, clockSec: Math.max(0, event.clockSec + offsetSec) };
+}
 
 /** Tallies `goals` (each `{ side, period }`) over regulation and every period up to `lastPeriod`. */
 export function tallyGoalsByPeriod(format, goals, lastPeriod) {

@@ -1,7 +1,7 @@
 import { listLockedPlayerIds } from '../models/game';
 import { createFormLine, createFormValues, selectPlayer, selectTeam } from '../models/gameForm/formValues';
 import { toLocalDate } from '../models/localDate';
-import { keyById } from '../utils/collections';
+import { groupBy, keyById } from '../utils/collections';
 import { getGameDetail, listGames } from './gameService';
 import { listGameSessions } from './live/liveQueryService';
 import { listPlayers } from './playerService';
@@ -10,24 +10,38 @@ import { listTeams } from './teamService';
 // Shorter than an off-season, so that last season's team is never preselected among several.
 const RECENT_GAME_AGE_MS = 45 * 24 * 60 * 60 * 1000;
 
-/** Resolves to `{ players, teams }`, the form's choices. Each team has its `roster`. */
+/** Lists the recently created saved games of `mode`, the last one first. */
+async function listRecentGames(context, mode) {
+  const nowMs = context.device.getTime();
+  return (await listGames(context, mode))
+    .filter((game) => game.status === 'saved' && nowMs - game.createdAt < RECENT_GAME_AGE_MS)
+    .sort((left, right) => right.createdAt - left.createdAt);
+}
+
+/**
+ * Resolves to `{ players, teams }`, the form's choices. Each team has its `roster`, and the `recentPlayerIds` whose
+ * last recent individual game was for that team.
+ */
 export async function getGameFormOptions(context) {
   const players = await listPlayers(context);
   const playersById = keyById(players);
-  const addRoster = (team) => ({ ...team, roster: team.playerIds.map((id) => playersById[id]).filter(Boolean) });
-  return { players, teams: (await listTeams(context)).map(addRoster) };
+  const gamesByPlayerId = groupBy(await listRecentGames(context, 'individual'), (game) => game.playerIds[0]);
+  const lastGames = [...gamesByPlayerId.values()].map(([lastGame]) => lastGame);
+  const teams = (await listTeams(context)).map((team) => ({
+    ...team,
+    roster: team.playerIds.map((id) => playersById[id]).filter(Boolean),
+    recentPlayerIds: lastGames.filter((game) => game.teamId === team.id).flatMap((game) => game.playerIds),
+  }));
+  return { players, teams };
 }
 
 const findPreselected = (records, id) =>
   records.length === 1 ? records[0] : (records.find((record) => record.id === id) ?? null);
 
 async function createNewValues(context, { players, teams }, { mode, teamId, playerId }) {
-  const nowMs = context.device.getTime();
-  const [recentGame] = (await listGames(context, mode))
-    .filter((game) => game.status === 'saved' && nowMs - game.createdAt < RECENT_GAME_AGE_MS)
-    .sort((left, right) => right.createdAt - left.createdAt);
-
-  const values = createFormValues({ game: { mode, teamId: teamId ?? null, date: toLocalDate(nowMs) } });
+  const [recentGame] = await listRecentGames(context, mode);
+  const date = toLocalDate(context.device.getTime());
+  const values = createFormValues({ game: { mode, teamId: teamId ?? null, date } });
   if (mode === 'coach')
     return selectTeam(values, findPreselected(teams, teamId ?? recentGame?.teamId)?.id ?? null, teams);
   const player = findPreselected(players, playerId ?? recentGame?.playerIds[0]);

@@ -13,7 +13,7 @@ import {
 } from '../../src/models/gameForm/formValues';
 import { getGameFormSource } from '../../src/services/gameFormService';
 import { getGameDetail, saveGame } from '../../src/services/gameService';
-import { deletePlayer } from '../../src/services/playerService';
+import { deletePlayer, savePlayer } from '../../src/services/playerService';
 import { deleteTeam, saveTeam } from '../../src/services/teamService';
 import { seedGame, seedTeam } from '../support/factories';
 import { createLiveDriver } from '../support/liveDriver';
@@ -47,6 +47,18 @@ describe('a new game', () => {
     await seedGame(context, team);
     context.device.advanceTime(dayCount * DAY_MS);
     expect((await loadValues({ mode: 'coach' })).teamId).toBe(expected);
+  });
+
+  test.each([
+    ['no roster', []],
+    ['two rosters', ['brooks']],
+  ])('of a player on %s has the team of that player’s last game', async (_description, playerIds) => {
+    await savePlayer(context, { id: 'brooks', lastName: 'Brooks' });
+    for (const id of ['club', 'school']) await saveTeam(context, { id, name: id, playerIds });
+    await saveGame(context, { teamId: 'school', lines: [{ playerId: 'brooks' }] });
+    context.device.advanceTime(DAY_MS);
+    await saveGame(context, { teamId: 'hawks', lines: [{ playerId: 'grant' }] });
+    expect((await loadValues({ mode: 'individual', playerId: 'brooks' })).teamId).toBe('school');
   });
 
   test('prefers the requested player to the last one used', async () => {

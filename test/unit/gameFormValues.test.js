@@ -19,8 +19,8 @@ const GRANT = { id: 'grant', position: 'attack' };
 const REYES = { id: 'reyes', position: 'goalkeeper' };
 const BROOKS = { id: 'brooks', position: 'midfield' };
 const TEAMS = [
-  { id: 'hawks', playerIds: ['grant', 'reyes'], roster: [GRANT, REYES] },
-  { id: 'storm', playerIds: ['brooks'], roster: [BROOKS] },
+  { id: 'hawks', playerIds: ['grant', 'reyes'], roster: [GRANT, REYES], recentPlayerIds: [], season: 'Spring 2027' },
+  { id: 'storm', playerIds: ['brooks'], roster: [BROOKS], recentPlayerIds: [], season: 'Fall 2027' },
 ];
 const GOAL = {
   id: 'goal1',
@@ -32,8 +32,8 @@ const GOAL = {
   assistPlayerId: null,
 };
 
-const COACH_VALUES = selectTeam(createFormValues({ game: { mode: 'coach' } }), 'hawks', TEAMS);
-const INDIVIDUAL_VALUES = createFormValues({ game: { mode: 'individual' } });
+const COACH_VALUES = selectTeam(createFormValues({ game: { mode: 'coach', date: '2027-04-10' } }), 'hawks', TEAMS);
+const INDIVIDUAL_VALUES = createFormValues({ game: { mode: 'individual', date: '2027-04-10' } });
 
 const listPlayerIds = (values) => values.lines.map((line) => line.playerId);
 
@@ -75,6 +75,30 @@ describe('selectPlayer', () => {
       events: [{ playerId: 'brooks' }],
     });
   });
+});
+
+describe('a saved game’s season', () => {
+  const savedValues = { ...INDIVIDUAL_VALUES, status: 'saved' };
+
+  test.each([
+    ['follows a corrected team', { teamId: 'hawks', season: 'Spring 2027' }, 'Fall 2027'],
+    ['follows an added team', { teamId: null, season: '2027' }, 'Fall 2027'],
+    ['stays with another team if it was typed', { teamId: 'hawks', season: 'Playoffs' }, 'Playoffs'],
+  ])('%s', (_description, fields, expected) => {
+    expect(selectTeam({ ...savedValues, ...fields }, 'storm', TEAMS).season).toBe(expected);
+  });
+
+  test.each([
+    ['follows a corrected year without a team', { teamId: null, season: '2027' }, '2026'],
+    ['stays in another year if it is the team’s', { teamId: 'hawks', season: '2027' }, '2027'],
+  ])('%s', (_description, fields, expected) => {
+    expect(setGameFields({ ...savedValues, ...fields }, { date: '2026-11-10' }).season).toBe(expected);
+  });
+});
+
+test('an edited event keeps its index among events at the same time', () => {
+  const values = { ...COACH_VALUES, events: [GOAL, { ...GOAL, id: 'goal2' }] };
+  expect(putEvent(values, { ...GOAL, playerId: 'reyes' }).events.map(({ id }) => id)).toEqual(['goal1', 'goal2']);
 });
 
 test('removing a line keeps its events without the player', () => {

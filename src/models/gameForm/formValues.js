@@ -1,6 +1,5 @@
-import { GAME_DEFAULTS, getGameFormat } from '../game';
-import { compareByGameTime } from '../gameEvent';
-import { getPeriodLengthSec } from '../gameFormat';
+import { GAME_DEFAULTS, getDefaultSeason, getGameFormat } from '../game';
+import { compareByGameTime, convertEventTime } from '../gameEvent';
 import { getDefaultRole } from '../player';
 import { hasAnyCounter } from '../statLine';
 import { ZERO_COUNTERS } from '../stats';
@@ -25,9 +24,20 @@ export function createFormValues({ game, lines = [], events = [] }) {
   };
 }
 
+/** A season that still equals the default for the `previous` values follows a corrected team or date. */
+function deriveSeason(previous, updated, teams = []) {
+  const getDefault = ({ teamId, date }) =>
+    getDefaultSeason(
+      teams.find((team) => team.id === teamId),
+      date,
+    );
+  return previous.season === getDefault(previous) ? getDefault(updated) : updated.season;
+}
+
 export function setGameFields(values, fields) {
   const updated = { ...values, ...fields };
-  return { ...updated, tiebreak: updated.overtime && updated.tiebreak };
+  const season = 'date' in fields && values.teamId === null ? deriveSeason(values, updated) : updated.season;
+  return { ...updated, season, tiebreak: updated.overtime && updated.tiebreak };
 }
 
 export const setLineFields = (values, playerId, fields) => ({
@@ -69,8 +79,9 @@ export const removeLine = (values, playerId) => ({
  * game keeps the lines it has, because an empty line there is a game played.
  */
 export function selectTeam(values, teamId, teams) {
+  const season = deriveSeason(values, { ...values, teamId }, teams);
   const hasSavedLineup = values.status === 'saved' && values.lines.some((line) => line.playerId);
-  if (values.mode === 'individual' || hasSavedLineup) return { ...values, teamId };
+  if (values.mode === 'individual' || hasSavedLineup) return { ...values, teamId, season };
 
   const findRoster = (id) => teams.find((team) => team.id === id)?.roster ?? [];
   const previousRosterIds = new Set(findRoster(values.teamId).map((player) => player.id));
@@ -78,24 +89,25 @@ export function selectTeam(values, teamId, teams) {
   const lines = values.lines.filter(
     (line) => !previousRosterIds.has(line.playerId) || hasLineEntries(line) || eventPlayerIds.has(line.playerId),
   );
-  return addPlayers({ ...values, teamId, lines }, findRoster(teamId));
+  return addPlayers({ ...values, teamId, season, lines }, findRoster(teamId));
 }
 
-function findSoleTeamId(teams, playerId) {
+function findDefaultTeamId(teams, playerId) {
   const playerTeams = teams.filter((team) => team.playerIds.includes(playerId));
-  return playerTeams.length === 1 ? playerTeams[0].id : null;
+  if (playerTeams.length === 1) return playerTeams[0].id;
+  return teams.find((team) => team.recentPlayerIds.includes(playerId))?.id ?? null;
 }
 
 /**
- * Moves an individual game's line and events to `player`. A draft also takes the player's only team among `teams`,
- * unless the user chose a team.
+ * Moves an individual game's line and events to `player`. Unless the user chose a team, a draft also takes the
+ * player's only team among `teams`, or else the team of their last recent game.
  */
 export function selectPlayer(values, player, teams) {
   const [line] = values.lines;
-  const isTeamDerived = values.status === 'draft' && values.teamId === findSoleTeamId(teams, line.playerId);
+  const isTeamDerived = values.status === 'draft' && values.teamId === findDefaultTeamId(teams, line.playerId);
   return {
     ...values,
-    teamId: isTeamDerived ? findSoleTeamId(teams, player.id) : values.teamId,
+    teamId: isTeamDerived ? findDefaultTeamId(teams, player.id) : values.teamId,
     lines: [{ ...line, playerId: player.id, role: hasAnyCounter(line) ? line.role : getDefaultRole(player) }],
     events: reassignEvents(values.events, line.playerId, player.id),
   };
@@ -106,18 +118,18 @@ export const removeEvent = (values, eventId) => ({
   events: values.events.filter((event) => event.id !== eventId),
 });
 
-export const putEvent = (values, event) => ({
-  ...values,
-  events: [...removeEvent(values, event.id).events, event].sort(compareByGameTime),
-});
+/** An edited event keeps its index among those at the same game time, as it does in the store. */
+export function putEvent(values, event) {
+  const isExisting = values.events.some(({ id }) => id === event.id);
+  const events = isExisting
+    ? values.events.map((other) => (other.id === event.id ? event : other))
+    : [...values.events, event];
+  return { ...values, events: events.sort(compareByGameTime) };
+}
 
-/** Events are entered as time left but stored as time elapsed, so a new period length shifts their `clockSec`. */
 export function setFormatFields(values, fields) {
   const previousFormat = getGameFormat(values);
   const format = { ...previousFormat, ...fields };
-  const events = values.events.map((event) => {
-    const offsetSec = getPeriodLengthSec(format, event.period) - getPeriodLengthSec(previousFormat, event.period);
-    return { ...event, clockSec: Math.max(0, event.clockSec + offsetSec) };
-  });
+  const events = values.events.map((event) => convertEventTime(event, previousFormat, format));
   return { ...values, format, events };
 }
