@@ -89,6 +89,16 @@ describe('matching', () => {
     expect(await listRoster()).toEqual(SEEDED_ROSTER);
   });
 
+  test.each([
+    ['first name', { firstName: 'Emma', jerseyText: '7' }, 'Jersey,First\n12,Emma'],
+    ['first name, with no numbers', { firstName: 'Emma' }, 'Jersey,First\n,Emma'],
+  ])('another team’s player who shares only the %s is not matched', async (_description, fields, text) => {
+    await savePlayer(context, { id: 'outsider', ...fields });
+    await importText(text);
+    const { team } = await getTeamWithRoster(context, 'hawks');
+    expect(team.playerIds).toEqual(['grant', 'reyes', expect.not.stringContaining('outsider')]);
+  });
+
   test('a namesake with another number is a new player', async () => {
     await importText('44 Miles Grant\n22 Miles Grant');
     expect(await listRoster()).toEqual([...SEEDED_ROSTER, '#44 Miles Grant']);

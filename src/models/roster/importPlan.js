@@ -25,13 +25,19 @@ function findRepeatedRows(rows) {
 }
 
 /** Returns a Map from row to saved player. The surest matches are made first, and no player is matched twice. */
-function matchSavedPlayers(rows, players, rosterIds) {
+function matchSavedPlayers(rows, players, team) {
+  const rosterIds = new Set(team?.playerIds);
   const roster = players.filter((player) => rosterIds.has(player.id));
+  // Another team's "#7" or "Emma" is not this team's, so neither a number nor one name alone matches across teams.
+  const numberedPlayers = players.filter(
+    (player) => !team || (joinFullName(player) !== '' && player.jerseyText !== ''),
+  );
+  const fullyNamedPlayers = players.filter((player) => !team || joinFullName(player).includes(' '));
   const passes = [
     [roster, getNameAndJerseyKey],
     [roster, getNameKey],
-    [players, getNameAndJerseyKey],
-    [players, getNameKey],
+    [numberedPlayers, getNameAndJerseyKey],
+    [fullyNamedPlayers, getNameKey],
     [roster, getSurnameAndJerseyKey],
     [roster.filter((player) => joinFullName(player) === ''), (player) => player.jerseyText],
   ];
@@ -82,7 +88,7 @@ export function planRosterImport({ rows, players, team, overwritesSaved = false 
   const playersByRow = matchSavedPlayers(
     matchableRows.filter((row) => !repeatedRows.has(row)),
     players.filter((player) => !player.deleted),
-    rosterIds,
+    team,
   );
 
   function planRow(row) {
