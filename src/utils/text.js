@@ -1,5 +1,9 @@
 const NON_ASCII = /[^ -~]/;
 
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ß: 'ss' };
+const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
 /** Lower-cases `text` and strips accents and typographic apostrophes, for searching and matching. */
 export function normalizeText(text) {
   const lowerCased = text.toLowerCase().trim();
@@ -7,6 +11,7 @@ export function normalizeText(text) {
   return lowerCased
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(UNDECOMPOSED_LETTER, (letter) => BASE_LETTERS[letter])
     .replace(/[‘’]/g, "'");
 }
 
