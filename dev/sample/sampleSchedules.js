@@ -1,6 +1,6 @@
 /**
  * `options` may hold `venue` (for an away game), `notes`, `overtime`, and `entry`: form (the default), live (scored
- * live and applied), inProgress or upcoming.
+ * live with shot locations, and applied), inProgress or upcoming.
  */
 const defineFixture = ([daysAgo, opponent, ourScore, theirScore, options]) => ({
   daysAgo,
@@ -27,7 +27,7 @@ export const HAWKS_SCHEDULE = [
   [29, 'Fairhaven', 14, 8, { notes: 'Player roles: Ito moved up to the second midfield line and earned it.' }],
   [23, 'Stonebridge', 12, 9, { venue: 'Stonebridge Turf' }],
   [18, 'Granite Falls', 13, 6],
-  [11, 'East Pines', 14, 6, { venue: 'Pines Park' }],
+  [11, 'East Pines', 14, 6, { venue: 'Pines Park', entry: 'live' }],
   [8, 'Millbrook', 7, 11, { notes: 'Practice lessons: the second slide was late all day. Run 4-on-3 on Monday.' }],
   [
     4,

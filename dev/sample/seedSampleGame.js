@@ -7,6 +7,7 @@ import { recordAction } from '../../src/services/live/liveActionService';
 import { applySession } from '../../src/services/live/liveApplyService';
 import { endGame, setClock } from '../../src/services/live/liveClockService';
 import { startSession } from '../../src/services/live/liveSessionService';
+import { addShotLocations } from './addShotLocations';
 import { createRandom } from './createRandom';
 import { generateActions } from './generateActions';
 
@@ -57,8 +58,13 @@ function saveCompletedGame(context, { game, fixture, trackedPlayers }, { setup, 
 
 async function scoreGameLive(context, { game, fixture }, { setup, actions, finalClock, didNotPlayIds }) {
   const sessionId = `${game.id}-session`;
-  await startSession({ ...context, device: { ...context.device, createId: () => sessionId } }, game.id, setup);
-  for (const action of actions) await recordAction(context, sessionId, action);
+  const tracksShotLocations = fixture.entry === 'live';
+  const sessionContext = { ...context, device: { ...context.device, createId: () => sessionId } };
+  await startSession(sessionContext, game.id, { ...setup, tracksShotLocations });
+  const recordedActions = tracksShotLocations
+    ? addShotLocations(createRandom(sessionId), setup.discipline, actions)
+    : actions;
+  for (const action of recordedActions) await recordAction(context, sessionId, action);
   await setClock(context, sessionId, finalClock);
   if (fixture.entry === 'inProgress') return;
   await endGame(context, sessionId);

@@ -2,6 +2,7 @@ import { formatGameTime } from '../../models/gameFormat';
 import { describeAction } from '../../models/live/actionText';
 import { LIVE_ACTIONS } from '../../models/live/liveActionTypes';
 import { isInfraction } from '../../models/live/penalties';
+import { isShot } from '../../models/shots/shots';
 import { joinParts } from '../../utils/text';
 import { DialogCard } from '../dialogs/DialogCard';
 import { Button } from '../ui/Button';
@@ -50,6 +51,7 @@ export function EventDialog({ action, format, participants: { game, players, pla
         {scoringSide === 'us' && renderStepButton('assister', 'Change assist')}
         {isInfraction(action) && renderStepButton('length', 'Change length')}
         {renderStepButton('time', 'Change time')}
+        {isShot(action) && renderStepButton('location', action.location ? 'Change location' : 'Add location')}
       </Columns>
     </DialogCard>
   );

@@ -1,8 +1,11 @@
 import { buildLiveBoxScore } from '../../models/live/liveBoxScore';
+import { listSessionShots, splitShotsBySide } from '../../models/shots/shots';
+import { GameShotChart } from '../shots/GameShotChart';
 import { DataTable } from '../ui/DataTable';
 import { Panel } from '../ui/Panel';
 
 export function LiveBoxScore({ liveState, participants }) {
+  const { session, activeActions } = liveState;
   const { periods, field, goalkeepers } = buildLiveBoxScore(liveState, participants);
   return (
     <>
@@ -18,6 +21,9 @@ export function LiveBoxScore({ liveState, participants }) {
         <Panel title="Goalkeepers">
           <DataTable label="Goalkeepers" rowHeading="Player" {...goalkeepers} />
         </Panel>
+      )}
+      {session.tracksShotLocations && (
+        <GameShotChart shotsBySide={splitShotsBySide(listSessionShots(session, activeActions))} />
       )}
     </>
   );

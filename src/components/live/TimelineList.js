@@ -3,8 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatScore } from '../../models/game';
 import { formatGameTime } from '../../models/gameFormat';
-import { describeAction } from '../../models/live/actionText';
-import { listTimelineRows } from '../../models/live/timeline';
+import { describeTimelineAction, listTimelineRows } from '../../models/live/timeline';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SPACING } from '../../styles/tokens';
 import { NO_SCROLL_ANCHORING } from '../layout/RecordList';
@@ -54,7 +53,7 @@ export function TimelineList({ liveState, playersById, onPressAction, renderScro
       renderItem={({ item }) => (
         <TimelineRow
           {...item}
-          {...describeAction(item.action, playersById)}
+          {...describeTimelineAction(liveState.session, item.action, playersById)}
           time={formatGameTime(liveState.session, item.action)}
           onPress={onPressAction}
         />

@@ -2,6 +2,7 @@ import { DurationDialog } from '../../components/live/DurationDialog';
 import { EventDialog } from '../../components/live/EventDialog';
 import { GameTimeDialog } from '../../components/live/GameTimeDialog';
 import { PlayerChoiceDialog } from '../../components/live/PlayerChoiceDialog';
+import { ShotLocationDialog } from '../../components/shots/ShotLocationDialog';
 import { useDialogs } from '../../context/DialogContext';
 import { formatGameTime } from '../../models/gameFormat';
 import { describeAction } from '../../models/live/actionText';
@@ -34,6 +35,8 @@ export function useEventEditor(session, participants) {
 
   const askLength = (action) => showDialog(DurationDialog, { initialDurationSec: action.durationSec ?? 0 });
 
+  const askLocation = (action) => showDialog(ShotLocationDialog, { discipline: session.discipline, action });
+
   async function confirmDeletion(action) {
     const { title, detail } = describeAction(action, playersById);
     const isConfirmed = await requestConfirmation({
@@ -51,7 +54,7 @@ export function useEventEditor(session, participants) {
     if (!choice) return false;
     if (choice.step === 'delete') return confirmDeletion(action);
 
-    const questionsByStep = { assister: askAssister, time: askTime, length: askLength };
+    const questionsByStep = { assister: askAssister, time: askTime, length: askLength, location: askLocation };
     const changes = choice.step ? await questionsByStep[choice.step](action) : { playerId: choice.playerId };
     if (changes) runCommand(editAction, { id: action.id, ...changes });
     return Boolean(changes);

@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 
-/** `selectedKey` is a line key. `followUp` is the optional second step of the last tap, such as naming the assister. */
+/**
+ * `selectedKey` is a line key. `followUp` is `{ type, action }` for an optional next step of the action just recorded:
+ * its assist or its location.
+ */
 const INITIAL_PAD_STATE = { selectedKey: null, isFreePosition: false, followUp: null };
 
 /** `getPadState` is always current, so taps that arrive within one render are still interpreted in order. */

@@ -2,6 +2,7 @@ import { useDevice } from '../../context/ServiceContext';
 import { PAD_BUTTONS } from '../../models/live/actionPads';
 import { LIVE_ACTIONS } from '../../models/live/liveActionTypes';
 import { isInfraction } from '../../models/live/penalties';
+import { isShot } from '../../models/shots/shots';
 import { TEAM_LINE_KEY } from '../../models/statLine';
 import { editAction, recordAction, redoAction, undoAction } from '../../services/live/liveActionService';
 import { useStableCallback } from '../useStableCallback';
@@ -9,10 +10,14 @@ import { usePadDialogs } from './usePadDialogs';
 import { usePadState } from './usePadState';
 import { useSessionCommand } from './useSessionCommand';
 
+const getLocationFollowUp = (session, action) =>
+  session.tracksShotLocations && isShot(action) ? { type: 'location', action } : null;
+
 /** Turns taps on cards and buttons into live actions. The handlers are stable, so a tap re-renders no button. */
 export function useScoringPad(liveState, participants) {
+  const { session } = liveState;
   const device = useDevice();
-  const runCommand = useSessionCommand(liveState.session.id);
+  const runCommand = useSessionCommand(session.id);
   const { padState, getPadState, updatePadState } = usePadState();
   const { askGoalkeeper, askInfraction, askButtonKey } = usePadDialogs(liveState, participants);
 
@@ -25,7 +30,8 @@ export function useScoringPad(liveState, participants) {
     }
     runCommand(recordAction, values);
     updatePadState({
-      followUp: buttonKey === 'assistedGoal' ? { type: 'assist', actionId: values.id, playerId } : null,
+      followUp:
+        buttonKey === 'assistedGoal' ? { type: 'assist', action: values } : getLocationFollowUp(session, values),
     });
   }
 
@@ -57,11 +63,18 @@ export function useScoringPad(liveState, participants) {
     return pressButton(buttonKey, selectedKey === TEAM_LINE_KEY ? null : selectedKey, visibleKeys);
   }
 
+  /** Saves `changes` to the follow-up's action, or skips the step if there are none. */
+  function completeFollowUp(changes) {
+    const { followUp } = getPadState();
+    if (!followUp) return;
+    if (changes) runCommand(editAction, { id: followUp.action.id, ...changes });
+    updatePadState({ followUp: followUp.type === 'assist' ? getLocationFollowUp(session, followUp.action) : null });
+  }
+
   function pressCard(lineKey) {
     const { followUp } = getPadState();
-    if (followUp?.type === 'assist' && lineKey !== followUp.playerId && lineKey !== TEAM_LINE_KEY) {
-      runCommand(editAction, { id: followUp.actionId, assistPlayerId: lineKey });
-      updatePadState({ followUp: null });
+    if (followUp?.type === 'assist' && lineKey !== followUp.action.playerId && lineKey !== TEAM_LINE_KEY) {
+      completeFollowUp({ assistPlayerId: lineKey });
     } else {
       updatePadState({ selectedKey: lineKey, followUp: null });
     }
@@ -79,6 +92,8 @@ export function useScoringPad(liveState, participants) {
     onPressSelected: useStableCallback(pressSelected),
     onPressCard: useStableCallback(pressCard),
     onChangeGoalkeeper: useStableCallback(() => changeGoalkeeper({ allowsEmptyNet: true })),
+    onPickLocation: useStableCallback((location) => completeFollowUp({ location })),
+    onSkipFollowUp: useStableCallback(() => completeFollowUp(null)),
     onCancelFollowUp: useStableCallback(cancelFollowUp),
     onUndo: useStableCallback(() => stepHistory(undoAction)),
     onRedo: useStableCallback(() => stepHistory(redoAction)),

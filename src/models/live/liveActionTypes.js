@@ -5,6 +5,7 @@ const defineCounterAction = (label, counter) => ({ label, counters: [counter] })
  * - `counters` are raised for the action's player, or for the goalkeeper in goal where `creditsGoalkeeper` is set.
  * - `freePositionCounters` are also raised when the action has `freePosition`.
  * - `scoringSide` is the side whose score rises, and `eventType` is the game event that Apply creates.
+ * - `shot` marks an action that can have a location. `ourGoal` counts as no shot, so it has none.
  */
 export const LIVE_ACTIONS = {
   goal: {
@@ -13,17 +14,34 @@ export const LIVE_ACTIONS = {
     freePositionCounters: ['freePositionShots', 'freePositionGoals'],
     scoringSide: 'us',
     eventType: 'goal',
+    shot: { side: 'us', outcome: 'goal' },
   },
-  shotMissed: { label: 'Shot missed', counters: ['shots'], freePositionCounters: ['freePositionShots'] },
-  shotSaved: { label: 'Shot saved', counters: ['shots', 'shotsSaved'], freePositionCounters: ['freePositionShots'] },
+  shotMissed: {
+    label: 'Shot missed',
+    counters: ['shots'],
+    freePositionCounters: ['freePositionShots'],
+    shot: { side: 'us', outcome: 'missed' },
+  },
+  shotSaved: {
+    label: 'Shot saved',
+    counters: ['shots', 'shotsSaved'],
+    freePositionCounters: ['freePositionShots'],
+    shot: { side: 'us', outcome: 'saved' },
+  },
   ourGoal: { label: 'Our goal', counters: [], scoringSide: 'us', eventType: 'goal' },
-  save: { label: 'Save', counters: ['saves', 'shotsFaced'], creditsGoalkeeper: true },
+  save: {
+    label: 'Save',
+    counters: ['saves', 'shotsFaced'],
+    creditsGoalkeeper: true,
+    shot: { side: 'them', outcome: 'saved' },
+  },
   theirGoal: {
     label: 'Their goal',
     counters: ['goalsAllowed', 'shotsFaced'],
     creditsGoalkeeper: true,
     scoringSide: 'them',
     eventType: 'goal',
+    shot: { side: 'them', outcome: 'goal' },
   },
   assist: defineCounterAction('Assist', 'assists'),
   groundBall: defineCounterAction('Ground ball', 'groundBalls'),

@@ -1,3 +1,7 @@
+import { joinParts } from '../../utils/text';
+import { isLocatedShot } from '../shots/shots';
+import { findShotZone } from '../shots/shotZones';
+import { describeAction } from './actionText';
 import { LIVE_ACTIONS } from './liveActionTypes';
 import { computeLiveScore, resolveGoalkeepers } from './liveTotals';
 
@@ -11,4 +15,12 @@ export function listTimelineRows({ session, activeActions }) {
     return { action, scoringSide, score: computeLiveScore(session, goals) };
   });
   return rows.reverse();
+}
+
+/** The result of describeAction, with a located shot's zone at the end of `detail`. */
+export function describeTimelineAction(session, action, playersById) {
+  const description = describeAction(action, playersById);
+  if (!isLocatedShot(action)) return description;
+  const zoneLabel = findShotZone(session.discipline, action.location).label.toLowerCase();
+  return { ...description, detail: joinParts(description.detail, `from ${zoneLabel}`) };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { LIVE_ACTIONS } from '../live/liveActionTypes';
 import { countSchema, idSchema, periodSchema, recordShape, sideSchema } from './commonSchemas';
 
+const coordinateSchema = z.number().min(0).max(1);
+
 // Optional fields are omitted when unused, because a season holds thousands of actions.
 export const liveActionInputSchema = z.object({
   action: z.enum(Object.keys(LIVE_ACTIONS)),
@@ -14,6 +16,7 @@ export const liveActionInputSchema = z.object({
   durationSec: countSchema.optional(),
   detail: z.string().optional(),
   releasedActionId: idSchema.optional(),
+  location: z.tuple([coordinateSchema, coordinateSchema]).nullish(),
 });
 
 export const liveActionSchema = liveActionInputSchema.extend({

@@ -18,6 +18,7 @@ export const liveSetupSchema = gameFormatSchema.extend({
   startTheir: createRangeSchema(STARTING_SCORE_RANGE),
   trackedPlayerIds: z.array(idSchema).min(1, 'Choose at least one player to track.'),
   startGoalkeeperId: idSchema.nullable(),
+  tracksShotLocations: z.boolean().optional(),
 });
 
 export const liveSessionSchema = liveSetupSchema.extend({
@@ -38,4 +39,5 @@ export const liveSessionSchema = liveSetupSchema.extend({
   cursor: countSchema,
   ourScore: countSchema,
   theirScore: countSchema,
+  hasShotLocations: z.boolean().optional(),
 });

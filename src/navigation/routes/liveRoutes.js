@@ -4,4 +4,5 @@ export const LIVE_ROUTES = {
   LiveScoring: () => require('../../screens/live/LiveScoringScreen').LiveScoringScreen,
   LiveSetup: () => require('../../screens/live/LiveSetupScreen').LiveSetupScreen,
   LiveStart: () => require('../../screens/live/LiveStartScreen').LiveStartScreen,
+  ShotChart: () => require('../../screens/shots/ShotChartScreen').ShotChartScreen,
 };

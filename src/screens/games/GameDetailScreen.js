@@ -8,7 +8,9 @@ import { Button, IconButton } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useGameDetail } from '../../hooks/queries/useGames';
+import { useGameSessions } from '../../hooks/queries/useLiveSessions';
 import { getOpponentLabel } from '../../models/game';
+import { hasShotChart } from '../../models/shots/shots';
 import { toOptions } from '../../utils/collections';
 import { BoxScoreSection } from './detail/BoxScoreSection';
 import { EventsSection } from './detail/EventsSection';
@@ -16,13 +18,16 @@ import { GameHero } from './detail/GameHero';
 import { LiveScoreNotice } from './detail/LiveScoreNotice';
 import { NotesSection } from './detail/NotesSection';
 import { PeriodScorePanel } from './detail/PeriodScorePanel';
+import { ShotsSection } from './detail/ShotsSection';
 import { useGameActions } from './detail/useGameActions';
 
-const SECTION_OPTIONS = toOptions({ boxScore: 'Box score', events: 'Events', notes: 'Notes' });
+const SECTION_OPTIONS = toOptions({ boxScore: 'Box score', events: 'Events', shots: 'Shots', notes: 'Notes' });
 
 function GameDetailBody({ detail, actions }) {
   const { game } = detail;
   const [section, setSection] = useState('boxScore');
+  const { data: sessions = [] } = useGameSessions(game.id);
+  const sectionOptions = SECTION_OPTIONS.filter(({ value }) => value !== 'shots' || sessions.some(hasShotChart));
   return (
     <ScrollBody>
       <GameHero detail={detail} />
@@ -39,9 +44,10 @@ function GameDetailBody({ detail, actions }) {
         </>
       )}
       <PeriodScorePanel detail={detail} />
-      <SegmentedTabs label="Game sections" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      <SegmentedTabs label="Game sections" options={sectionOptions} value={section} onChange={setSection} />
       {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => actions.openEditor('players')} />}
       {section === 'events' && <EventsSection detail={detail} onEdit={() => actions.openEditor('events')} />}
+      {section === 'shots' && <ShotsSection game={game} />}
       {section === 'notes' && <NotesSection detail={detail} onEdit={() => actions.openEditor('notes')} />}
     </ScrollBody>
   );

@@ -8,6 +8,7 @@ import { FieldMessage } from '../../components/ui/Field';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Panel } from '../../components/ui/Panel';
 import { Stepper } from '../../components/ui/Stepper';
+import { SwitchRow } from '../../components/ui/ToggleRows';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useLiveSetup } from '../../hooks/live/useLiveQueries';
 import { useForm } from '../../hooks/useForm';
@@ -42,6 +43,13 @@ function SetupForm({ setup: { game, team, players, defaults, sessions } }) {
         />
         <ExistingSessionNotice gameId={game.id} sessions={sessions} />
         <FormatPanel form={form} />
+        <Panel isCompact>
+          <SwitchRow
+            label="Track shot locations"
+            description="After each shot, tap where it came from or skip it. You get a shot chart of the game."
+            {...form.getFieldProps('tracksShotLocations')}
+          />
+        </Panel>
         <Panel title="Starting score" subtitle="For joining a game that is under way.">
           <Stepper label="Our score" {...STARTING_SCORE_RANGE} {...form.getFieldProps('startOur')} />
           <Stepper label="Their score" {...STARTING_SCORE_RANGE} {...form.getFieldProps('startTheir')} />

@@ -5,6 +5,7 @@ import { listActiveActions } from '../../models/live/actionHistory';
 import { buildApplyPlan } from '../../models/live/applyPlan';
 import { getPauseFields } from '../../models/live/gameClock';
 import { isApplied } from '../../models/live/liveSession';
+import { deriveShotFields } from '../../models/shots/shots';
 import { isEmptyObject, keyById, pickChangedFields } from '../../utils/collections';
 import { requireRecord } from '../recordLookup';
 
@@ -36,7 +37,7 @@ export async function getApplySource({ store, device }, sessionId) {
 export function applySession({ store, device }, sessionId, { previewedAtMs, ...choices } = {}) {
   return store.runTransaction([...SOURCE_COLLECTIONS, 'gameEvents'], (transaction) => {
     const source = readApplySource(transaction, sessionId, previewedAtMs ?? device.getTime());
-    const { game, session, savedLines } = source;
+    const { game, session, savedLines, activeActions } = source;
     if (isApplied(session)) return;
 
     const plan = buildApplyPlan(source, choices);
@@ -60,6 +61,11 @@ export function applySession({ store, device }, sessionId, { previewedAtMs, ...c
       ...appliedGame,
       ...deriveGameFields(appliedGame, Object.values(linesById), [session]),
     });
-    transaction.liveSessions.putRecord({ ...session, ...plan.liveScore, state: 'applied' });
+    transaction.liveSessions.putRecord({
+      ...session,
+      ...plan.liveScore,
+      ...deriveShotFields(activeActions),
+      state: 'applied',
+    });
   });
 }

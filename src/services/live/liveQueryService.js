@@ -121,6 +121,7 @@ export async function getLiveSetup({ store }, gameId) {
     startTheir: 0,
     trackedPlayerIds: availableLines.map((line) => line.playerId),
     startGoalkeeperId: goalkeeperLine?.playerId ?? null,
+    tracksShotLocations: lastSession?.tracksShotLocations ?? false,
   };
   return { game, team, players, defaults, sessions: await listGameSessions({ store }, gameId) };
 }

@@ -52,7 +52,7 @@ export function startSession({ store, device }, gameId, values) {
 /** Starts a new session from the score, period, clock and goalkeeper of the applied session `sessionId`. */
 export function continueSession({ store, device }, sessionId) {
   return store.runTransaction(['liveSessions', 'liveActions'], ({ liveSessions, liveActions }) => {
-    const previous = requireRecord(liveSessions, sessionId, 'live session');
+    const { hasShotLocations, ...previous } = requireRecord(liveSessions, sessionId, 'live session');
     assertNoOpenSession(liveSessions, previous.gameId);
     const startGoalkeeperId = findCurrentGoalkeeperId(
       previous,
@@ -68,6 +68,14 @@ export function continueSession({ store, device }, sessionId) {
       startElapsedSec: previous.elapsedSec,
     });
     return liveSessions.putRecord({ ...session, ...getSyncFields(session, device.getTime()) });
+  });
+}
+
+/** Turns the location step after each shot on or off. Locations that are already recorded stay. */
+export function setShotTracking({ store }, sessionId, tracksShotLocations) {
+  return store.runTransaction(['liveSessions'], ({ liveSessions }) => {
+    requireWritableSession(liveSessions, sessionId);
+    liveSessions.patchRecord(sessionId, { tracksShotLocations });
   });
 }
 

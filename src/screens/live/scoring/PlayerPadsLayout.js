@@ -50,10 +50,10 @@ export function PlayerPadsLayout({ liveState, participants: { players, playersBy
   const padSize = getPadSize(players.length, useWindowDimensions().height);
 
   if (followUp?.type === 'assist') {
-    const teammates = players.filter((player) => player.id !== followUp.playerId);
+    const teammates = players.filter((player) => player.id !== followUp.action.playerId);
     return (
       <View style={styles.pad}>
-        <AssistPrompt scorer={playersById[followUp.playerId]} onCancel={padHandlers.onCancelFollowUp} />
+        <AssistPrompt scorer={playersById[followUp.action.playerId]} onCancel={padHandlers.onSkipFollowUp} />
         <JerseyGrid label="Players" players={teammates} columnCount={1} onPress={padHandlers.onPressCard} />
       </View>
     );

@@ -65,8 +65,8 @@ export function RosterLayout({ liveState, participants: { players, playersById }
         />
         {followUp?.type === 'assist' && (
           <AssistPrompt
-            scorer={playersById[followUp.playerId]}
-            onCancel={padHandlers.onCancelFollowUp}
+            scorer={playersById[followUp.action.playerId]}
+            onCancel={padHandlers.onSkipFollowUp}
             style={styles.assistPrompt}
           />
         )}

@@ -12,6 +12,7 @@ import { getTeamLabel } from '../../../models/team';
 import { SPACING } from '../../../styles/tokens';
 import { GoalRow } from './GoalRow';
 import { HistoryBar } from './HistoryBar';
+import { LocationPrompt } from './LocationPrompt';
 import { PenaltyTimers } from './PenaltyTimers';
 import { MAX_PLAYER_PAD_COUNT, PlayerPadsLayout } from './PlayerPadsLayout';
 import { RosterLayout } from './RosterLayout';
@@ -27,7 +28,7 @@ export function ScoringView({ liveState, participants }) {
   const isWideLayout = useIsWideLayout();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const { padState, padHandlers } = useScoringPad(liveState, participants);
-  const { onStep, ...scoreboardHandlers } = useGameControls(liveState, participants, padHandlers.onPressButton);
+  const { onStep, ...scoreboardHandlers } = useGameControls(liveState, participants, padHandlers);
   const editEvent = useEventEditor(session, participants);
   useLiveLocks();
 
@@ -35,6 +36,7 @@ export function ScoringView({ liveState, participants }) {
   const PadLayout = hasDock ? RosterLayout : PlayerPadsLayout;
   const prompt = getPrompt(liveState);
   const isGameOver = session.state === 'ended';
+  const shotToLocate = padState.followUp?.type === 'location' ? padState.followUp.action : null;
 
   async function handlePressAction(action) {
     padHandlers.onCancelFollowUp();
@@ -62,7 +64,26 @@ export function ScoringView({ liveState, participants }) {
           isTeamSelected={padState.selectedKey === TEAM_LINE_KEY}
           padHandlers={padHandlers}
         />
-        <PadLayout liveState={liveState} participants={participants} padState={padState} padHandlers={padHandlers} />
+        <View style={styles.padArea}>
+          <View aria-hidden={shotToLocate !== null} collapsable={false} style={styles.padArea}>
+            <PadLayout
+              liveState={liveState}
+              participants={participants}
+              padState={padState}
+              padHandlers={padHandlers}
+            />
+          </View>
+          {shotToLocate && (
+            <LocationPrompt
+              key={shotToLocate.id}
+              discipline={session.discipline}
+              action={shotToLocate}
+              playersById={playersById}
+              onPick={padHandlers.onPickLocation}
+              onSkip={padHandlers.onSkipFollowUp}
+            />
+          )}
+        </View>
         <HistoryBar
           undoText={undoTarget && describeActionBriefly(undoTarget, playersById)}
           redoText={redoTarget && describeActionBriefly(redoTarget, playersById)}
@@ -80,4 +101,5 @@ export function ScoringView({ liveState, participants }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   controls: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  padArea: { flex: 1, gap: SPACING.xs },
 });

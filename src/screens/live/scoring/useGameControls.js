@@ -2,19 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../../context/DialogContext';
 import { useClockControls } from '../../../hooks/live/useClockControls';
 import { useLateArrival } from '../../../hooks/live/useLateArrival';
+import { useSessionCommand } from '../../../hooks/live/useSessionCommand';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { setShotTracking } from '../../../services/live/liveSessionService';
 import { STEP_LABELS } from './StatusStrip';
 
 /** Stable handlers for the scoreboard, its menu and the status strip. */
-export function useGameControls(liveState, { game, team }, onPressButton) {
+export function useGameControls(liveState, { game, team }, { onPressButton, onCancelFollowUp }) {
   const { session } = liveState;
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const clock = useClockControls(liveState);
   const addLateArrival = useLateArrival(session, team);
+  const runCommand = useSessionCommand(session.id);
   const openApply = () => navigation.navigate('LiveApply', { sessionId: session.id });
 
+  function toggleShotTracking() {
+    onCancelFollowUp();
+    runCommand(setShotTracking, !session.tracksShotLocations);
+  }
+
   function openMenu() {
+    const trackingLabel = session.tracksShotLocations ? 'Stop tracking shot locations' : 'Track shot locations';
     const nextPeriodLabel = session.currentPeriod < session.periods ? STEP_LABELS.nextPeriod : STEP_LABELS.overtime;
     showMenu({
       title: 'Game menu',
@@ -24,6 +33,7 @@ export function useGameControls(liveState, { game, team }, onPressButton) {
         { icon: 'pause', label: 'Our timeout', onSelect: () => onPressButton('timeout') },
         { icon: 'pause', label: 'Their timeout', onSelect: () => onPressButton('theirTimeout') },
         game.mode === 'coach' && { icon: 'addPlayer', label: 'Add a late arrival', onSelect: addLateArrival },
+        { icon: 'shotChart', label: trackingLabel, onSelect: toggleShotTracking },
         session.state !== 'ended' && { icon: 'endGame', label: STEP_LABELS.endGame, onSelect: clock.finishGame },
         { icon: 'apply', label: STEP_LABELS.apply, onSelect: openApply },
       ],
