@@ -1,5 +1,9 @@
 import { OFFER_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '../../src/services/proService';
+import { exportBackupText } from '../support/backupTransfer';
+import { seedTeam } from '../support/factories';
+import { createTestContext } from '../support/testContext';
 import { getButton, getVisibleText, openMoreItem, openTab, pressButton } from './support/app';
+import { chooseBackupFile } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { setStoreScenario } from './support/pro';
 
@@ -106,4 +110,16 @@ test('Pro: Restore without a purchase unlocks nothing and says so', async ({ pag
   await openProScreen(page, 'onSale');
   await pressButton(page, 'Restore purchase');
   await expectLocked(page, 'No purchase found.');
+});
+
+test('Pro: a backup that claims it unlocks nothing', async ({ page }) => {
+  const context = createTestContext();
+  await seedTeam(context);
+  const backup = JSON.parse(await exportBackupText(context));
+  await page.goto('/');
+  await openMoreItem(page, 'Backup & Import');
+  await chooseBackupFile(page, JSON.stringify({ ...backup, isPro: true, settings: { isPro: true } }));
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Done');
+  expect(await readStoredIsPro(page)).toBeNull();
 });

@@ -2,6 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { seedSampleSeason } from '../../dev/sample/seedSampleSeason';
 import { DatePicker } from '../../src/device/DatePicker';
+import { PRO_STATUS } from '../../src/models/proStatus';
+import { createFixedProStore, FIXED_PRICE } from '../support/createFixedProStore';
 import { createTestContext } from '../support/testContext';
 
 // These tests render with React Native's iOS modules instead of react-native-web, which hides native-only faults.
@@ -12,12 +14,13 @@ require('react-native-gesture-handler/jestSetup');
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'setImmediate'] });
 
-async function renderApp() {
+async function renderApp(deviceOverrides) {
   const context = createTestContext({
     DatePicker,
     haptics: { playImpact: jest.fn(), playWarning: jest.fn() },
     wakeLock: { acquireLock: jest.fn(), releaseLock: jest.fn() },
     systemAppearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn() },
+    ...deviceOverrides,
   });
   await seedSampleSeason(context);
   render(<App device={context.device} />);
@@ -49,4 +52,20 @@ test.each(['Tactics', 'Stats', 'More'])('the %s tab renders', async (name) => {
   await renderApp();
   await pressControl('tab', name);
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+async function openProScreen(status) {
+  await renderApp({ proStore: createFixedProStore(status) });
+  await pressControl('tab', 'More');
+  await pressControl('button', 'Pro');
+}
+
+test('the Pro screen shows the store’s price', async () => {
+  await openProScreen(PRO_STATUS.notOwned);
+  expect(await screen.findByRole('button', { name: `Buy for ${FIXED_PRICE}` })).toBeOnTheScreen();
+});
+
+test('ownership that the store reports at start-up unlocks Pro', async () => {
+  await openProScreen(PRO_STATUS.owned);
+  expect(await screen.findByText('Pro is unlocked')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useServiceContext } from '../../context/ServiceContext';
+import { useProExports } from '../../hooks/pro/useProExports';
 import { sharePlayerSummary } from '../../services/reports/playerSummary';
 import { shareStatSheet } from '../../services/reports/statSheet';
 import { ExportMenuButton } from './ExportMenuButton';
@@ -6,6 +7,7 @@ import { ExportMenuButton } from './ExportMenuButton';
 /** A null `season` shares the whole career. */
 export function PlayerShareButton({ playerId, season = null, ...buttonProps }) {
   const context = useServiceContext();
+  const proItems = useProExports({ playerId, season });
   const items = [
     {
       icon: 'message',
@@ -19,6 +21,7 @@ export function PlayerShareButton({ playerId, season = null, ...buttonProps }) {
       description: `${season ?? 'Every season'}, game by game`,
       onSelect: () => shareStatSheet(context, { playerId, season }),
     },
+    ...proItems,
   ];
   return <ExportMenuButton icon="share" label="Share stats" menuTitle="Share stats" items={items} {...buttonProps} />;
 }

@@ -1,4 +1,5 @@
 import { useServiceContext } from '../../context/ServiceContext';
+import { useProExports } from '../../hooks/pro/useProExports';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { shareLinesCsv, shareTotalsCsv } from '../../services/reports/statsCsv';
 import { shareStatSheet } from '../../services/reports/statSheet';
@@ -6,11 +7,26 @@ import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { ExportMenuButton } from './ExportMenuButton';
 
+function ExportButton({ item: { icon, label, description, onSelect } }) {
+  const [runExport, isExporting] = useAsyncAction(() => onSelect());
+  return (
+    <Button
+      variant="secondary"
+      icon={icon}
+      label={label}
+      accessibilityHint={description}
+      isBusy={isExporting}
+      onPress={runExport}
+    />
+  );
+}
+
 /** `filter` is `{ season, teamId, playerId }`, as getStats takes it. */
 export function StatsExportButtons({ filter }) {
   const context = useServiceContext();
-  const [createSheet, isCreatingSheet] = useAsyncAction(() => shareStatSheet(context, filter));
+  const proItems = useProExports(filter);
 
+  const sheetItem = { icon: 'pdf', label: 'Stat sheet PDF', onSelect: () => shareStatSheet(context, filter) };
   const csvItems = [
     {
       icon: 'timeline',
@@ -27,8 +43,11 @@ export function StatsExportButtons({ filter }) {
   ];
   return (
     <Columns>
-      <Button variant="secondary" icon="pdf" label="Stat sheet PDF" isBusy={isCreatingSheet} onPress={createSheet} />
+      <ExportButton item={sheetItem} />
       <ExportMenuButton icon="table" label="Export CSV" menuTitle="Export CSV" items={csvItems} />
+      {proItems.map((item) => (
+        <ExportButton key={item.key} item={item} />
+      ))}
     </Columns>
   );
 }

@@ -1,16 +1,13 @@
-import { buildBoxScore, buildPeriodTable } from '../../models/boxScore';
 import { computeTotals } from '../../models/figures';
-import { formatScore, getOpponentLabel, hasScore, sortLinesByJersey } from '../../models/game';
-import { computeScoreByPeriod } from '../../models/gameEvent';
+import { formatScore, hasScore, sortLinesByJersey } from '../../models/game';
 import { formatLongDate } from '../../models/localDate';
-import { formatJerseyAndName, formatPlayerLabel } from '../../models/player';
-import { getTeamLabel } from '../../models/team';
 import { joinParts } from '../../utils/text';
 import { buildInfractionTable, buildScoringTable } from './gameEventTables';
 import { markup } from './markup';
+import { formatLineName, renderBoxScore, renderPeriodTable } from './pdfBoxScore';
 import { readImageDataUri, renderPageHeader, sharePdf } from './pdfDocument';
 import { listHighlights, renderHighlights } from './pdfHighlights';
-import { relabelRows, renderTable } from './pdfTable';
+import { renderTable } from './pdfTable';
 import { formatGameFileTitle, formatMatchup, formatOutcome, loadReportedGame } from './reportedGame';
 
 const PERIOD_TABLE_WIDTH_PT = 290;
@@ -25,46 +22,13 @@ const GAME_REPORT_STYLES = markup`
 
 const hasNotes = (record) => record.notes.trim() !== '';
 
-/** A page has room for first names, which screens omit. */
-const formatLineName = ({ playerId }, playersById) =>
-  playerId ? formatJerseyAndName(playersById[playerId]) : formatPlayerLabel(null);
-
-function renderPeriodTable({ game, team, events }) {
-  const tally = computeScoreByPeriod(game, events);
-  if (!tally) return null;
-  const { columns, rows } = buildPeriodTable({
-    tally,
-    score: game,
-    teamLabel: getTeamLabel(team),
-    opponentLabel: getOpponentLabel(game),
-  });
-  const unabbreviatedColumns = columns.map((column) => ({ ...column, abbreviation: column.label }));
-  return renderTable(
-    { columns: unabbreviatedColumns, rows },
-    { rowHeading: 'Score by period', widthPt: PERIOD_TABLE_WIDTH_PT },
-  );
-}
-
 function renderScoreboard(detail) {
   const { game } = detail;
   return markup`<div class="scoreboard">
     ${hasScore(game) && markup`<p class="final-score numeric">${formatScore(game)}</p>`}
     <strong class="outcome">${formatOutcome(game)}</strong>
-    <div class="periods">${renderPeriodTable(detail)}</div>
+    <div class="periods">${renderPeriodTable(detail, { widthPt: PERIOD_TABLE_WIDTH_PT })}</div>
   </div>`;
-}
-
-function renderBoxScore(detail) {
-  const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
-  const namesByLineId = new Map(detail.lines.map((line) => [line.id, formatLineName(line, detail.playersById)]));
-  const renderPlayerTable = (table, title) =>
-    renderTable(relabelRows(table, namesByLineId), { title, rowHeading: 'Player', hasLegend: true });
-  const absentNames = absentPlayers.map(formatJerseyAndName).join(', ');
-  return [
-    renderPlayerTable(field, 'Field'),
-    renderPlayerTable(goalkeepers, 'Goalkeepers'),
-    absentNames && markup`<p class="footnote"><strong>Did not play:</strong> ${absentNames}</p>`,
-  ];
 }
 
 function renderNotes({ game, lines, playersById }, { includeGameNotes, includeLineNotes }) {

@@ -12,7 +12,7 @@ const PAGE_LAYOUTS = {
 
 const LONG_TITLE_LENGTH = 60;
 
-const BRAND = markup`<div class="brand muted">
+export const BRAND = markup`<div class="brand muted">
   <svg viewBox="0 0 24 24">
     <circle cx="12" cy="12" r="10" fill="none" stroke="#2563eb" stroke-width="3.5"></circle>
     <circle cx="12" cy="12" r="5" fill="#f97316"></circle>
@@ -45,22 +45,25 @@ async function renderFontFace(printer, fontFamily) {
 /** Escapes every character, because HTML entities mean nothing inside a style element. */
 const escapeCssString = (text) => [...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('');
 
-function renderPageRule({ width, height, margin }, footer) {
+const NO_FIRST_PAGE_FOOTER_RULE = markup`@page :first { @bottom-left { content: none; } @bottom-right { content: none; } }`;
+
+function renderPageRule({ width, height, margin }, { footer = '', hasFirstPageFooter = true }) {
   return markup`@page {
     size: ${width}pt ${height}pt;
     margin: ${margin}pt;
     font: 7pt ${FONT_FAMILY.regular}, sans-serif;
     @bottom-left { content: "${escapeCssString(footer)}"; }
     @bottom-right { content: "Page " counter(page) " of " counter(pages); white-space: nowrap; }
-  }`;
+  }
+  ${!hasFirstPageFooter && NO_FIRST_PAGE_FOOTER_RULE}`;
 }
 
 /**
  * Prints `body` as a PDF named after `title` and opens the share sheet. `body` and the extra CSS in `styles` are
  * results of `markup`. `orientation` is portrait or landscape. `footer` is printed with the page number, on
- * platforms that support it.
+ * platforms that support it; `hasFirstPageFooter: false` omits both from the first page.
  */
-export async function sharePdf(context, { title, body, styles, footer = '', orientation = 'portrait' }) {
+export async function sharePdf(context, { title, body, styles, orientation = 'portrait', ...footerOptions }) {
   const { printer } = context.device;
   const pageLayout = PAGE_LAYOUTS[orientation];
   const fontFaces = await Promise.all(Object.values(FONT_FAMILY).map((family) => renderFontFace(printer, family)));
@@ -70,7 +73,7 @@ export async function sharePdf(context, { title, body, styles, footer = '', orie
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
-<style>${fontFaces}${printer.supportsPageRule && renderPageRule(pageLayout, footer)}${BASE_STYLES}${styles}</style>
+<style>${fontFaces}${printer.supportsPageRule && renderPageRule(pageLayout, footerOptions)}${BASE_STYLES}${styles}</style>
 </head>
 <body>${body}</body>
 </html>`;

@@ -3,7 +3,7 @@ import { markup } from './markup';
 
 /** The width between the margins of a portrait page. */
 const DEFAULT_WIDTH_PT = 540;
-const MAX_FONT_SIZE_PT = 8.5;
+const DEFAULT_MAX_FONT_SIZE_PT = 8.5;
 /** Barlow's mean character width, with an allowance for iOS, which lays text out about 7% larger. */
 const CHARACTER_WIDTH_EM = 0.52;
 const MAX_TEXT_LENGTH = 28;
@@ -26,7 +26,7 @@ function measureColumn(texts, { isText }) {
  * Sizes each column in proportion to its longest text, and reduces the font until they all fit `widthPt`. The first
  * of `fractions` belongs to the label column.
  */
-function fitColumns({ columns, rows }, rowHeading, widthPt) {
+function fitColumns({ columns, rows }, { rowHeading, widthPt, maxFontSizePt }) {
   const lengths = [
     measureColumn([rowHeading, ...rows.map((row) => row.label)], { isText: true }),
     ...columns.map((column, index) =>
@@ -36,7 +36,7 @@ function fitColumns({ columns, rows }, rowHeading, widthPt) {
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
   return {
     fractions: lengths.map((length) => length / totalLength),
-    fontSizePt: Math.min(MAX_FONT_SIZE_PT, widthPt / (totalLength * CHARACTER_WIDTH_EM)),
+    fontSizePt: Math.min(maxFontSizePt, widthPt / (totalLength * CHARACTER_WIDTH_EM)),
   };
 }
 
@@ -101,10 +101,11 @@ export function renderTable(table, options = {}) {
     rowHeading = '',
     hasLegend,
     widthPt = DEFAULT_WIDTH_PT,
+    maxFontSizePt = DEFAULT_MAX_FONT_SIZE_PT,
     blockLineCount = DEFAULT_BLOCK_LINE_COUNT,
   } = options;
   const { columns, rows } = table;
-  const { fractions, fontSizePt } = fitColumns(table, rowHeading, widthPt);
+  const { fractions, fontSizePt } = fitColumns(table, { rowHeading, widthPt, maxFontSizePt });
   const columnWidths = fractions.map((fraction) => markup`<col style="width: ${(fraction * 100).toFixed(2)}%">`);
   const headings = columns.map(
     (column) => markup`<th scope="col" class="${getColumnClass(column)}">${column.abbreviation}</th>`,
