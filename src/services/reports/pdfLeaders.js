@@ -9,11 +9,14 @@ export const LEADER_STYLES = markup`
 .leaders strong { flex: none; }
 `;
 
+const renderLeader = ({ rank, label, text }) =>
+  markup`<p class="${rank === 1 && 'first-rank'}"><span>${label}</span> <strong>${text}</strong></p>`;
+
 function renderLeaderboard({ title, minimumText, rows }, leaderCount) {
   const { topRows, omittedTieCount } = selectTopRows(rows, leaderCount);
   return markup`<div>
     <h3>${title}</h3>
-    ${topRows.map(({ label, text }) => markup`<p><span>${label}</span> <strong>${text}</strong></p>`)}
+    ${topRows.map(renderLeader)}
     ${omittedTieCount > 0 && markup`<p class="muted">${omittedTieCount} more with ${topRows.at(-1).text}</p>`}
     ${minimumText && markup`<p class="muted">${minimumText}</p>`}
   </div>`;

@@ -6,7 +6,7 @@ import { HERO_STYLES } from '../pdfHero';
 export const RECRUITING_SHEET_STYLES = markup`${HERO_STYLES}${CHART_STYLES}
 .single-line, tbody th.text { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .two-lines, .hero h1 { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
-body { display: flex; flex-direction: column; min-height: 660pt; }
+body { display: flex; flex-direction: column; aspect-ratio: 540 / 710; }
 h2 { padding-top: var(--section-gap); }
 
 .hero { height: var(--hero-height); }

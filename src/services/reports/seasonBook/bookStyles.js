@@ -29,8 +29,8 @@ section + section:not(.new-page) { margin-top: 26pt; }
 .leaders > div { max-width: calc((100% - 36pt) / 3); }
 .leaders h3 { margin-bottom: 3pt; padding-bottom: 2pt; color: var(--text); font-size: 11pt; }
 .leaders p { align-items: baseline; padding: 1pt 5pt; }
-.leaders h3 + p { margin-bottom: 2pt; padding: 3pt 5pt; border-radius: 4pt; background: var(--tint); font-size: 11pt; }
-.leaders h3 + p strong { color: var(--accent); }
+.leaders .first-rank { margin-bottom: 2pt; padding: 3pt 5pt; border-radius: 4pt; background: var(--tint); font-size: 11pt; }
+.leaders .first-rank strong { color: var(--accent); }
 .leaders .muted { font-size: 7.5pt; }
 
 .game { padding-top: 14pt; }
