@@ -16,6 +16,11 @@ async function openPlayer(page) {
   await pressButton(page, /^Miles /);
 }
 
+async function requestSeasonBook(page) {
+  await pressButton(page, 'More exports');
+  await pressDialogButton(page, 'Season book');
+}
+
 async function exportRecruitingSheet(page) {
   await pressButton(page, 'Share stats');
   return capturePdf(page, () => pressDialogButton(page, 'Recruiting sheet'));
@@ -28,7 +33,7 @@ test('Pro: the recruiting sheet’s figures equal those in Stats', async ({ page
   const { pageTexts, text } = await exportRecruitingSheet(page);
   expect(pageTexts).toHaveLength(1);
 
-  await pressButton(page, 'Game log and career');
+  await pressButton(page, 'Career stats');
   await openTab(page, 'Career');
   expect(text).toContain(`Spring 2027 · Hawks ${await readFieldRow(page, 'Spring 2027')}`);
   expect(text).toContain(`Career ${await readFieldRow(page, 'Career')}`);
@@ -51,7 +56,7 @@ test('Pro: the season book’s figures equal those in Stats', async ({ page }) =
   await openApp(page, seedShortCareer);
   await openTab(page, 'Stats');
   await openTab(page, 'Sheet');
-  const { text } = await capturePdf(page, () => pressButton(page, 'Season book'));
+  const { text } = await capturePdf(page, () => requestSeasonBook(page));
   expect(text).toContain(`#22 Miles Grant ${await readFieldRow(page, '#22 Grant')}`);
   expect(text).toContain(`#3 Dev Patel ${await readFieldRow(page, '#3 Patel')}`);
 });
@@ -69,11 +74,11 @@ test('Pro: the season book asks which season when there are several', async ({ p
 test('Pro: a locked season book leads to the Pro screen, and exports after the purchase', async ({ page }) => {
   await openApp(page, seedShortCareer);
   await openTab(page, 'Stats');
-  await pressButton(page, 'Season book');
+  await requestSeasonBook(page);
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Season book');
   await pressButton(page, 'Buy for $9.99');
   await pressButton(page, 'Choose a season');
-  const { pageTexts } = await capturePdf(page, () => pressButton(page, 'Season book'));
+  const { pageTexts } = await capturePdf(page, () => requestSeasonBook(page));
   expect(pageTexts[0]).toContain('Riverside Hawks');
 });
 

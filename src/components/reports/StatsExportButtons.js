@@ -1,32 +1,19 @@
+import { StyleSheet, View } from 'react-native';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useProExports } from '../../hooks/pro/useProExports';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { shareLinesCsv, shareTotalsCsv } from '../../services/reports/statsCsv';
 import { shareStatSheet } from '../../services/reports/statSheet';
+import { SPACING } from '../../styles/tokens';
 import { Button } from '../ui/Button';
-import { Columns } from '../ui/Columns';
 import { ExportMenuButton } from './ExportMenuButton';
-
-function ExportButton({ item: { icon, label, description, onSelect } }) {
-  const [runExport, isExporting] = useAsyncAction(() => onSelect());
-  return (
-    <Button
-      variant="secondary"
-      icon={icon}
-      label={label}
-      accessibilityHint={description}
-      isBusy={isExporting}
-      onPress={runExport}
-    />
-  );
-}
 
 /** `filter` is `{ season, teamId, playerId }`, as getStats takes it. */
 export function StatsExportButtons({ filter }) {
   const context = useServiceContext();
   const proItems = useProExports(filter);
+  const [createSheet, isCreatingSheet] = useAsyncAction(() => shareStatSheet(context, filter));
 
-  const sheetItem = { icon: 'pdf', label: 'Stat sheet PDF', onSelect: () => shareStatSheet(context, filter) };
   const csvItems = [
     {
       icon: 'timeline',
@@ -42,12 +29,37 @@ export function StatsExportButtons({ filter }) {
     },
   ];
   return (
-    <Columns>
-      <ExportButton item={sheetItem} />
-      <ExportMenuButton icon="table" label="Export CSV" menuTitle="Export CSV" items={csvItems} />
-      {proItems.map((item) => (
-        <ExportButton key={item.key} item={item} />
-      ))}
-    </Columns>
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        icon="pdf"
+        label="Stat sheet"
+        accessibleName="Stat sheet PDF"
+        isBusy={isCreatingSheet}
+        onPress={createSheet}
+        style={styles.button}
+      />
+      <ExportMenuButton
+        icon="table"
+        label="CSV"
+        accessibleName="Export CSV"
+        menuTitle="Export CSV"
+        items={csvItems}
+        style={styles.button}
+      />
+      <ExportMenuButton
+        icon="share"
+        label="More"
+        accessibleName="More exports"
+        menuTitle="More exports"
+        items={proItems}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

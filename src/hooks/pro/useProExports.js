@@ -34,7 +34,7 @@ export function useProExports(filter) {
     key: 'seasonBook',
     icon: 'packet',
     label: 'Season book',
-    description: 'A cover, results, charts and every game',
+    description: 'Results, charts and every game',
     onSelect: chooseSeasonBook,
   };
   const lockItem = (item) => ({

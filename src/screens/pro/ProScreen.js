@@ -39,7 +39,7 @@ export function ProScreen({ navigation, route }) {
       <ScrollBody>
         <HeroCard eyebrow="Creasebook Pro" title={isPro ? 'Pro is unlocked' : 'Make more of your season'}>
           <Typography color="onHero">
-            {isPro ? 'Thank you. It is yours to keep, and works offline.' : 'Pay once and keep it. No subscription.'}
+            {isPro ? 'Thank you. It is yours to keep.' : 'Pay once and keep it. No subscription.'}
           </Typography>
         </HeroCard>
         {features.map((feature) => (

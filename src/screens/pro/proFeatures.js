@@ -16,7 +16,7 @@ export const PRO_FEATURES = [
     key: 'seasonBook',
     title: 'Season book',
     description: 'The whole season as one PDF to keep: a cover, results, leaders, charts and every box score.',
-    directions: 'In Stats, tap Season book.',
+    directions: 'In Stats, tap More under the filters.',
     thumbnail: SEASON_BOOK_THUMBNAIL,
     linkLabel: 'Choose a season',
     openFeature: openStatsTab,
