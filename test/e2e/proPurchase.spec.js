@@ -123,3 +123,9 @@ test('Pro: a backup that claims it unlocks nothing', async ({ page }) => {
   await pressButton(page, 'Done');
   expect(await readStoredIsPro(page)).toBeNull();
 });
+
+test('Pro: once unlocked, it links to the season shot chart', async ({ page }) => {
+  await openProScreen(page, 'owned');
+  await pressButton(page, 'Open the chart');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Season shot chart');
+});

@@ -59,6 +59,12 @@ describe.each([shareGameReport, shareGameSummary, shareMaxPrepsFile])('%p', (sha
 });
 
 describe('the game report', () => {
+  test('explains a shutout in relief', async () => {
+    expect(await exportReport()).not.toContain('not the full game');
+    await updateGame({ lines: [{ playerId: 'shaw', didNotPlay: false, saves: 2, shotsFaced: 2, minutes: 12 }] });
+    expect(await exportReport()).toContain('not the full game');
+  });
+
   test('is named after the date and the teams', async () => {
     await exportReport();
     expect(getLastSharedFile(context).name).toBe('2027-04-10-Riverside-Hawks-vs-Northgate.pdf');

@@ -1,7 +1,5 @@
 import { RECRUITING_SHEET_THUMBNAIL, SEASON_BOOK_THUMBNAIL, SHOT_CHART_THUMBNAIL } from '../../drawing/proThumbnails';
 
-const openStatsTab = (navigation) => navigation.popTo('Tabs', { screen: 'Stats' });
-
 export const PRO_FEATURES = [
   {
     key: 'recruitingSheet',
@@ -19,15 +17,15 @@ export const PRO_FEATURES = [
     directions: 'In Stats, tap More under the filters.',
     thumbnail: SEASON_BOOK_THUMBNAIL,
     linkLabel: 'Choose a season',
-    openFeature: openStatsTab,
+    openFeature: (navigation) => navigation.popTo('Tabs', { screen: 'Stats' }),
   },
   {
     key: 'shotCharts',
     title: 'Season shot charts',
     description: 'Where the goals come from, for any player or season, with the percentage from each zone.',
-    directions: 'Turn on shot locations in live setup, then see them in Stats.',
+    directions: 'Turn on Track shot locations in live setup to fill it.',
     thumbnail: SHOT_CHART_THUMBNAIL,
-    linkLabel: 'Open Stats',
-    openFeature: openStatsTab,
+    linkLabel: 'Open the chart',
+    openFeature: (navigation) => navigation.navigate('ShotChart', { filter: null }),
   },
 ];

@@ -1,10 +1,12 @@
 import { buildBoxScore, buildPeriodTable } from '../../models/boxScore';
-import { getOpponentLabel } from '../../models/game';
+import { getOpponentLabel, hasPartialShutout } from '../../models/game';
 import { computeScoreByPeriod } from '../../models/gameEvent';
 import { formatJerseyAndName, formatPlayerLabel } from '../../models/player';
 import { getTeamLabel } from '../../models/team';
 import { markup } from './markup';
 import { relabelRows, renderTable } from './pdfTable';
+
+const PARTIAL_SHUTOUT_NOTE = markup`<p class="footnote">A goalkeeper’s shutout covers their own time in goal, not the full game.</p>`;
 
 /** A page has room for first names, which screens omit. */
 export const formatLineName = ({ playerId }, playersById) =>
@@ -24,7 +26,7 @@ export function renderPeriodTable({ game, team, events }, tableOptions) {
   return renderTable({ columns: unabbreviatedColumns, rows }, { rowHeading: 'Score by period', ...tableOptions });
 }
 
-/** `detail` is `{ lines, events, playersById }`. `tableOptions` are passed to renderTable. */
+/** `detail` is `{ game, lines, events, playersById }`. `tableOptions` are passed to renderTable. */
 export function renderBoxScore(detail, tableOptions) {
   const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
   const namesByLineId = new Map(detail.lines.map((line) => [line.id, formatLineName(line, detail.playersById)]));
@@ -34,6 +36,7 @@ export function renderBoxScore(detail, tableOptions) {
   return [
     renderPlayerTable(field, 'Field'),
     renderPlayerTable(goalkeepers, 'Goalkeepers'),
+    hasPartialShutout(detail.game, detail.lines) && PARTIAL_SHUTOUT_NOTE,
     absentNames && markup`<p class="footnote"><strong>Did not play:</strong> ${absentNames}</p>`,
   ];
 }

@@ -23,7 +23,7 @@ function renderGame({ game, lines, infractions }, events, { playersById, teamsBy
       </div>
       ${periodTable && markup`<div class="game-periods">${periodTable}</div>`}
     </div>
-    ${renderBoxScore({ lines, events: infractions, playersById }, PLAYER_TABLE_OPTIONS)}
+    ${renderBoxScore({ game, lines, events: infractions, playersById }, PLAYER_TABLE_OPTIONS)}
     ${lines.length === 0 && markup`<p class="footnote muted">No player stats were recorded.</p>`}
   </div>`;
 }
