@@ -163,3 +163,14 @@ test('Sideline: a new session can be started after a failed load', async ({ page
   await reloadAndResume(page);
   await expectScore(page, 0, 1);
 });
+
+test('Sideline: a game’s detail offers recovery when its live sessions are unreadable', async ({ page }) => {
+  await openLiveSession(page);
+  await overwriteFile(page, 'collections/liveSessions.json', '{"trunc');
+  await page.reload();
+  await openTab(page, 'Coach');
+  await pressButton(page, /^Northgate, /);
+  await expect(getVisibleText(page, 'Live history could not be loaded')).toBeVisible();
+  await pressButton(page, 'Restore previous copy');
+  await expect(getButton(page, 'Resume Live Scoring')).toBeVisible();
+});

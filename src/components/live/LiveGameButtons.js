@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGameSessions } from '../../hooks/queries/useLiveSessions';
 import { isApplied } from '../../models/live/liveSession';
+import { RecoveryMessage } from '../layout/RecoveryPanel';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 
 /** Start or Resume, and Live history, for a game's detail. */
 export function LiveGameButtons({ gameId }) {
   const navigation = useNavigation();
-  const { data: sessions = [] } = useGameSessions(gameId);
+  const { data: sessions = [], error, refetch } = useGameSessions(gameId);
+  if (error) return <RecoveryMessage title="Live history could not be loaded" error={error} onRetry={refetch} />;
   const openSession = sessions.findLast((session) => !isApplied(session));
 
   return (
