@@ -1,7 +1,7 @@
 import { recordAction } from '../../src/services/live/liveActionService';
 import { applySession } from '../../src/services/live/liveApplyService';
 import { seedLiveSession } from '../support/factories';
-import { chooseRadio, getTableCell, getVisibleText, openTab, pressButton } from './support/app';
+import { chooseRadio, getTableCell, getVisibleText, openApp, openTab, pressButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getFigure, openCoachGame } from './support/games';
 import { grantPro } from './support/pro';
@@ -32,7 +32,9 @@ async function openGameChart(page) {
 
 async function openSeasonChart(page) {
   await grantPro(page);
-  await openGameChart(page);
+  await openApp(page, seedShots);
+  await openTab(page, 'Stats');
+  await openTab(page, 'Charts');
   await pressButton(page, 'Season shot chart');
 }
 

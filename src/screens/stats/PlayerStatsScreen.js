@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { PlayerShareButton } from '../../components/reports/PlayerShareButton';
+import { ShotChartLink } from '../../components/shots/ShotChartLink';
 import { SeasonFilter } from '../../components/stats/StatsFilters';
 import { StatsHeader } from '../../components/stats/StatsHeader';
 import { StatsBody } from '../../components/stats/StatsLayout';
@@ -55,6 +56,7 @@ function PlayerStats({ careerStats, initialSeason }) {
       </StatsHeader>
       <SegmentedTabs label="Player stats view" options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'games' && <GameLog stats={seasonStats} />}
+      {view === 'charts' && <ShotChartLink filter={seasonStats.filter} />}
       {view === 'charts' && <TrendCharts stats={seasonStats} />}
       {view === 'career' && <CareerTables stats={careerStats} />}
       <DuplicateGamesLink duplicates={careerStats.duplicates} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { StatsExportButtons } from '../../components/reports/StatsExportButtons';
+import { ShotChartLink } from '../../components/shots/ShotChartLink';
 import { Leaders } from '../../components/stats/Leaders';
 import { StatsFilters } from '../../components/stats/StatsFilters';
 import { StatsHeader } from '../../components/stats/StatsHeader';
@@ -55,6 +56,7 @@ function StatsOverview({ stats, choices, onChangeFilter }) {
       {view === 'leaders' && <Leaders filter={filter} onChangeFilter={onChangeFilter} />}
       {view === 'sheet' && <StatSheet stats={stats} />}
       {view === 'games' && <GameLog stats={stats} />}
+      {view === 'charts' && <ShotChartLink filter={filter} />}
       {view === 'charts' && <TrendCharts stats={stats} />}
       <DuplicateGamesLink duplicates={duplicates} />
     </StatsBody>
