@@ -116,6 +116,9 @@ describe.each(OPERATIONS)('Durability: %s on a disk that fills at each write in 
       run.completion = performOperation(context).catch((error) => Object.assign(run, { error }));
       return run;
     });
+    // A failed save stays pending, and only changes the status.
+    const waitForStatusChange = ({ store }) => new Promise((resolve) => store.subscribeToStatus(resolve));
+    await Promise.all(runs.map(({ context, completion }) => Promise.race([completion, waitForStatusChange(context)])));
     await flushPromises();
     expect(runs).not.toHaveLength(0);
     return runs;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PRUNE_BATCH_SIZE } from '../../src/services/store/Journal';
 import { FOLD_IDLE_DELAY_MS, scheduleIdleFolds } from '../../src/services/store/scheduleIdleFolds';
 import { simulateFullDisk } from '../support/createMemoryFiles';
 import { createTestContext, flushPromises, foldCompletely, listRecords, restartContext } from '../support/testContext';
@@ -166,11 +167,25 @@ describe('folding', () => {
     expect(await listIds(restartContext(context), 'games')).toEqual(['a', 'b']);
   });
 
+  test('a timer’s save is written between two batches of a long prune', async () => {
+    const context = await createContextWithGames(Array.from({ length: PRUNE_BATCH_SIZE * 2 }, () => 'a'));
+    await context.store.foldJournal();
+    const operations = [];
+    context.device.files.beforeMutation = ({ operation, path }) => {
+      if (!path.startsWith('journal/')) return;
+      if (operation === 'delete' && !operations.includes('delete'))
+        setTimeout(putRecord, 0, context, 'games', { id: 'b' });
+      operations.push(operation);
+    };
+    await context.store.foldJournal();
+    expect(operations.join(' ')).toContain('delete write move delete');
+  });
+
   test('an idle store folds by itself', async () => {
     const context = await createContextWithGames(['a', 'b']);
     jest.useFakeTimers();
     const cancelIdleFolds = scheduleIdleFolds(context.store);
-    await jest.advanceTimersByTimeAsync(FOLD_IDLE_DELAY_MS * 2);
+    await jest.advanceTimersByTimeAsync(FOLD_IDLE_DELAY_MS * 3);
     cancelIdleFolds();
     jest.useRealTimers();
     expect(await listJournal(context)).toHaveLength(1);

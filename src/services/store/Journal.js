@@ -6,6 +6,8 @@ import { writeOrDeleteFile } from './writeOrDeleteFile';
 
 const ENTRY_FILE_NAME = /^\d{10}\.json$/;
 
+export const PRUNE_BATCH_SIZE = 25;
+
 const getEntryFileName = (number) => `${String(number).padStart(10, '0')}.json`;
 const getEntryPath = (number) => `${JOURNAL_DIRECTORY}/${getEntryFileName(number)}`;
 
@@ -71,16 +73,21 @@ export class Journal {
     return this.entries.some((entry) => entry.changes[collectionName]?.clear);
   }
 
-  /** Deletes the entries that satisfy `isObsolete`. The newest stays, because it determines the next number. */
+  /**
+   * Deletes one batch of the entries that satisfy `isObsolete`, and resolves to true if more remain. The newest stays,
+   * because it determines the next number.
+   */
   async pruneEntries(isObsolete) {
     const newestEntry = this.entries.at(-1);
     // An empty entry takes over that role, or every start would parse the last save, which can be a whole import.
     if (newestEntry && !isEmptyObject(newestEntry.changes) && isObsolete(newestEntry)) await this.appendEntry({});
 
-    for (const entry of this.entries.slice(0, -1).filter(isObsolete)) {
+    const obsoleteEntries = this.entries.slice(0, -1).filter(isObsolete);
+    for (const entry of obsoleteEntries.slice(0, PRUNE_BATCH_SIZE)) {
       await this.files.deleteFile(getEntryPath(entry.number));
       this.entries.splice(this.entries.indexOf(entry), 1);
     }
+    return obsoleteEntries.length > PRUNE_BATCH_SIZE;
   }
 
   /** Moves the unreadable entry and all later ones to `directory`. */

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { loadCollectionState, quarantineBothFiles, quarantineCurrentFile, writeSnapshot } from './collectionFiles';
 import { createTaskQueue } from './createTaskQueue';
 import { createTransaction } from './createTransaction';
@@ -77,15 +78,20 @@ export class Store {
     };
   }
 
-  /** Rewrites each outdated collection file once and prunes the journal. Resolves to true if another pass is due. */
+  /**
+   * Rewrites each outdated collection file once and prunes the journal. Resolves to true if another pass is due. File
+   * operations are synchronous on a phone, so it yields between steps, outside the file queue, for taps and saves.
+   */
   async foldJournal() {
     await this.enqueueFileTask(() => this.openJournal());
     let isAnotherPassDue = false;
     try {
       for (const name of COLLECTION_NAMES) {
+        if (!this.isOutdated(name)) continue;
         if (await this.enqueueFileTask(() => this.foldCollection(name))) isAnotherPassDue = true;
+        await yieldToEventLoop();
       }
-      await this.enqueueFileTask(() => this.pruneJournal());
+      while (await this.enqueueFileTask(() => this.pruneJournal())) await yieldToEventLoop();
     } catch (error) {
       this.updateStatus('foldError', error);
       throw error;
@@ -186,11 +192,14 @@ export class Store {
     return this.foldLocks.size === 0 && this.pendingSaves.length === 0 && this.status.blockedEntryCount === 0;
   }
 
-  async foldCollection(name) {
+  isOutdated(name) {
     const lastEntryNumber = this.journal.listEntriesFor(name).at(-1)?.number ?? 0;
     // A collection that was loaded from .bak needs a new .json file even if no entry touches it.
     const requiredNumber = Math.max(lastEntryNumber, this.statesByName.get(name)?.previousNumber ?? 0);
-    if (requiredNumber === 0 || this.isCoveredByBothFiles(name, requiredNumber)) return false;
+    return requiredNumber > 0 && !this.isCoveredByBothFiles(name, requiredNumber);
+  }
+
+  async foldCollection(name) {
     if (!this.canFold()) return true;
     try {
       const state = await this.loadState(name);
@@ -199,7 +208,7 @@ export class Store {
       if (error instanceof StorageError) return false;
       throw error;
     }
-    return !this.isCoveredByBothFiles(name, requiredNumber);
+    return this.isOutdated(name);
   }
 
   isCoveredByBothFiles(name, number) {
@@ -208,8 +217,8 @@ export class Store {
   }
 
   async pruneJournal() {
-    if (!this.canFold()) return;
-    await this.journal.pruneEntries(({ number, changes }) =>
+    if (!this.canFold()) return false;
+    return this.journal.pruneEntries(({ number, changes }) =>
       Object.keys(changes).every((name) => this.isCoveredByBothFiles(name, number)),
     );
   }

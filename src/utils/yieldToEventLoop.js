@@ -1,0 +1,2 @@
+/** Lets the screen paint and handle taps before more synchronous work. */
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
