@@ -3,6 +3,7 @@ import { planRosterImport } from '../models/roster/importPlan';
 import { NOT_UTF8_MESSAGE, parseRoster } from '../models/roster/parseRoster';
 import { assertRosterSize } from '../models/roster/rosterLimits';
 import { isEmptyObject } from '../utils/collections';
+import { consumeDocument } from './consumeDocument';
 import { stagePlayer } from './playerService';
 import { stageRosterAdditions } from './teamService';
 
@@ -18,8 +19,10 @@ function decodeUtf8(bytes) {
 export async function pickRosterFile({ device }) {
   const file = await device.documents.pickDocument();
   if (!file) return null;
-  assertRosterSize(file.sizeBytes);
-  return parseRoster(decodeUtf8(await file.readBytes()));
+  return consumeDocument(file, async () => {
+    assertRosterSize(file.sizeBytes);
+    return parseRoster(decodeUtf8(await file.readBytes()));
+  });
 }
 
 /** Resolves to the `{ players, team }` that planRosterImport matches rows against. */

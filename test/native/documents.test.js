@@ -29,6 +29,12 @@ test('the file is readable as text and as bytes', async () => {
   expect([await document.readText(), [...(await document.readBytes())]]).toEqual(['hi', [104, 105]]);
 });
 
+test('deleteCopy removes the file from the cache', async () => {
+  mockPickedFile('{}');
+  await (await documents.pickDocument()).deleteCopy();
+  expect(new File(Paths.cache, 'picked').exists).toBe(false);
+});
+
 test('a cancelled picker resolves to null', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await documents.pickDocument()).toBeNull();

@@ -2,6 +2,7 @@ import { MAX_BACKUP_SIZE_BYTES, MAX_BACKUP_SIZE_MB } from '../../models/backup/b
 import { createRecordParser } from '../../models/backup/createRecordParser';
 import { ValidationError } from '../../models/errors';
 import { backupEnvelopeSchema, backupHeaderSchema, backupVersionSchema } from '../../models/schemas/backupSchema';
+import { consumeDocument } from '../consumeDocument';
 import { COLLECTION_LABELS, COLLECTION_NAMES } from '../store/storageFormat';
 import { countRecords, createProgressCounter, splitIntoBatches } from './batching';
 
@@ -10,6 +11,15 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const createDamageError = (reason) => new ValidationError(`This backup is damaged: ${reason}. Nothing was imported.`);
 
 const getFieldPath = (zodError) => zodError.issues[0].path.join('.');
+
+function readBackupText(document) {
+  if (document.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
+    throw new ValidationError(`This file is over ${MAX_BACKUP_SIZE_MB} MB, the limit for a backup file.`);
+  }
+  return document.readText().catch(() => {
+    throw new ValidationError('This file could not be read as text. Choose a backup that Creasebook made.');
+  });
+}
 
 function parseJson(text) {
   try {
@@ -64,12 +74,7 @@ async function parseCollections(collections, onProgress) {
  * Resolves to the parsed backup, or throws a ValidationError with the reason. The file's name and type are ignored.
  */
 export async function readBackup(document, { onProgress } = {}) {
-  if (document.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-    throw new ValidationError(`This file is over ${MAX_BACKUP_SIZE_MB} MB, the limit for a backup file.`);
-  }
-  const text = await document.readText().catch(() => {
-    throw new ValidationError('This file could not be read as text. Choose a backup that Creasebook made.');
-  });
+  const text = await consumeDocument(document, () => readBackupText(document));
   const envelope = parseEnvelope(parseJson(text));
   return { ...envelope, collections: await parseCollections(envelope.collections, onProgress) };
 }
