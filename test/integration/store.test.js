@@ -167,20 +167,6 @@ describe('folding', () => {
     expect(await listIds(restartContext(context), 'games')).toEqual(['a', 'b']);
   });
 
-  test('a timer’s save is written between two batches of a long prune', async () => {
-    const context = await createContextWithGames(Array.from({ length: PRUNE_BATCH_SIZE * 2 }, () => 'a'));
-    await context.store.foldJournal();
-    const operations = [];
-    context.device.files.beforeMutation = ({ operation, path }) => {
-      if (!path.startsWith('journal/')) return;
-      if (operation === 'delete' && !operations.includes('delete'))
-        setTimeout(putRecord, 0, context, 'games', { id: 'b' });
-      operations.push(operation);
-    };
-    await context.store.foldJournal();
-    expect(operations.join(' ')).toContain('delete write move delete');
-  });
-
   test('an idle store folds by itself', async () => {
     const context = await createContextWithGames(['a', 'b']);
     jest.useFakeTimers();
@@ -272,4 +258,18 @@ describe('an unreadable journal entry', () => {
     await save;
     expect(await listIds(restartContext(context), 'games')).toEqual(['a', 'd']);
   });
+});
+
+test('a timer’s save is written between two batches of a long prune', async () => {
+  const context = await createContextWithGames(Array.from({ length: PRUNE_BATCH_SIZE * 2 }, () => 'a'));
+  await context.store.foldJournal();
+  const operations = [];
+  context.device.files.beforeMutation = ({ operation, path }) => {
+    if (!path.startsWith('journal/')) return;
+    if (operation === 'delete' && !operations.includes('delete'))
+      setTimeout(putRecord, 0, context, 'games', { id: 'b' });
+    operations.push(operation);
+  };
+  await context.store.foldJournal();
+  expect(operations.join(' ')).toContain('delete write move delete');
 });
