@@ -1,5 +1,6 @@
 import { findUndoTarget, getNextSeq, isActive } from '../live/actionHistory';
 import { computeLiveScore } from '../live/liveTotals';
+import { deriveShotFields } from '../shots/shots';
 import { getStatLineId } from '../statLine';
 import { createLookup, updateFields } from './recordMaps';
 
@@ -40,6 +41,7 @@ function deriveSessionFields(datasets, session, actions) {
   const activeActions = actions.filter(isActive);
   return {
     ...computeLiveScore(session, activeActions),
+    ...deriveShotFields(activeActions),
     cursor: findUndoTarget(activeActions)?.seq ?? 0,
     trackedPlayerIds,
     roles,
