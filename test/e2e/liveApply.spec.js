@@ -102,6 +102,15 @@ test('Sideline: a player ticked as Did not play has no row in the box score', as
   await expect(getTableCell(page, '#18 Silva', 'Goals')).toHaveCount(0);
 });
 
+test('Sideline: a player left out of setup can be ticked as Did not play', async ({ page }) => {
+  await openLiveSession(page, { setup: { trackedPlayerIds: ['grant', 'reyes'] } });
+  await pressButton(page, 'Apply to match stats');
+  await page.getByRole('checkbox', { name: '#18 Silva' }).check();
+  await pressButton(page, 'Confirm and apply');
+  await expect(getTableCell(page, '#3 Patel', 'Goals')).toHaveText('0');
+  await expect(getTableCell(page, '#18 Silva', 'Goals')).toHaveCount(0);
+});
+
 test('Sideline: an applied session can be reviewed but not edited', async ({ page }) => {
   await openSessionWithTwoGoals(page);
   await applyLiveSession(page);

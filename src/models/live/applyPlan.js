@@ -32,11 +32,17 @@ function planLine(liveLine, savedLines, { secondsInGoal = {}, didNotPlayIds = []
 /**
  * Computes what Apply writes, for both the preview and the save. `source` is `{ game, session, savedLines,
  * activeActions }`. `choices` may hold `replaceScore`, `secondsInGoal` by player id, and `didNotPlayIds`.
+ * `untrackedLines` are the empty lines of the game's other players, which can only be marked as did not play.
  */
 export function buildApplyPlan({ game, session, savedLines, activeActions }, choices = {}) {
   const isStartingScore = game.ourScore === session.startOur && game.theirScore === session.startTheir;
+  const isUntrackedAndEmpty = (line) =>
+    line.playerId !== null && !session.trackedPlayerIds.includes(line.playerId) && !hasAnyCounter(line);
   return {
     lines: listLiveLines(session, activeActions).map((liveLine) => planLine(liveLine, savedLines, choices)),
+    untrackedLines: savedLines
+      .filter(isUntrackedAndEmpty)
+      .map((line) => planLine(createStatLine(line), savedLines, choices)),
     liveScore: computeLiveScore(session, activeActions),
     replaceScore: choices.replaceScore ?? (!hasScore(game) || isStartingScore),
     events: listLiveEvents(session, activeActions),

@@ -7,7 +7,7 @@ import { getPauseFields } from '../../models/live/gameClock';
 import { isApplied } from '../../models/live/liveSession';
 import { deriveShotFields } from '../../models/shots/shots';
 import { isEmptyObject, keyById, pickChangedFields } from '../../utils/collections';
-import { requireRecord } from '../recordLookup';
+import { requireRecord, resolvePlayers } from '../recordLookup';
 
 const SOURCE_COLLECTIONS = ['games', 'statLines', 'liveSessions', 'liveActions'];
 
@@ -21,13 +21,13 @@ function readApplySource({ games, statLines, liveSessions, liveActions }, sessio
   };
 }
 
-/** Resolves to the `source` argument of buildApplyPlan, for the preview. Writes nothing. */
+/** Resolves to the `source` argument of buildApplyPlan with its `playersById`, for the preview. Writes nothing. */
 export async function getApplySource({ store, device }, sessionId) {
   const previewedAtMs = device.getTime();
-  return {
-    ...readApplySource(await store.readCollections(SOURCE_COLLECTIONS), sessionId, previewedAtMs),
-    previewedAtMs,
-  };
+  const collections = await store.readCollections([...SOURCE_COLLECTIONS, 'players']);
+  const source = readApplySource(collections, sessionId, previewedAtMs);
+  const playerIds = [...source.session.trackedPlayerIds, ...source.savedLines.map((line) => line.playerId)];
+  return { ...source, playersById: resolvePlayers(collections.players, playerIds), previewedAtMs };
 }
 
 /**
@@ -45,7 +45,7 @@ export function applySession({ store, device }, sessionId, { previewedAtMs, ...c
     if (firstError) throw new ValidationError(firstError);
 
     const linesById = keyById(savedLines);
-    for (const { result } of plan.lines) {
+    for (const { result } of [...plan.lines, ...plan.untrackedLines]) {
       const isUnchanged = isEmptyObject(pickChangedFields(linesById[result.id] ?? {}, result));
       if (!isUnchanged) linesById[result.id] = transaction.statLines.putRecord(result);
     }

@@ -9,7 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
 import { CheckboxRow, SwitchRow } from '../../../components/ui/ToggleRows';
 import { Typography } from '../../../components/ui/Typography';
-import { formatScore, getOpponentLabel } from '../../../models/game';
+import { formatScore, getOpponentLabel, sortLinesByJersey } from '../../../models/game';
 import { formatGameTime, isOvertimePeriod } from '../../../models/gameFormat';
 import { buildApplyPlan, listChangedFigures } from '../../../models/live/applyPlan';
 import { formatPlayerLabel } from '../../../models/player';
@@ -50,14 +50,15 @@ function UnfinishedGameNotice({ session, onEndGame }) {
   );
 }
 
-export function ApplyPreview({ source, participants: { players, playersById }, isApplying, onApply, onEndGame }) {
-  const { game, session } = source;
+export function ApplyPreview({ source, participants: { players }, isApplying, onApply, onEndGame }) {
+  const { game, session, playersById } = source;
   const [choices, setChoices] = useState({ secondsInGoal: {}, didNotPlayIds: [] });
   const updateChoices = (fields) => setChoices({ ...choices, ...fields });
 
   const plan = buildApplyPlan(source, choices);
   const orderedIds = [...players.map((player) => player.id), null];
   const lines = orderedIds.map((playerId) => plan.lines.find((line) => line.playerId === playerId)).filter(Boolean);
+  const emptyLines = [...sortLinesByJersey(plan.untrackedLines, playersById), ...lines.filter((line) => line.isEmpty)];
   const invalidLine = lines.find((line) => line.errors.length > 0);
   const hasSavedValues = lines.flatMap(listChangedFigures).some((figure) => figure.hasSavedValue);
   const badges = [isOvertimePeriod(session, session.currentPeriod) && { label: 'Overtime', tone: 'warning' }];
@@ -102,7 +103,7 @@ export function ApplyPreview({ source, participants: { players, playersById }, i
             />
           ))}
         <AbsencePanel
-          lines={lines.filter((line) => line.isEmpty && !line.saved.didNotPlay)}
+          lines={emptyLines.filter((line) => !line.saved.didNotPlay)}
           playersById={playersById}
           onToggle={(playerId) => updateChoices({ didNotPlayIds: toggleItem(choices.didNotPlayIds, playerId) })}
         />
