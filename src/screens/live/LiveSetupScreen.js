@@ -28,10 +28,13 @@ function SetupForm({ setup: { game, team, players, defaults, sessions } }) {
   const context = useServiceContext();
   const navigation = useNavigation();
   const form = useForm(liveSetupSchema, defaults);
+  const hasHistory = sessions.length > 0;
   const [submitForm, isSaving] = useFormSubmit({
     form,
     saveChanges: () => startSession(context, game.id, form.values),
     onSaved: (session) => navigation.replace('LiveScoring', { sessionId: session.id, gameId: game.id }),
+    // Continue has already started its session when it leaves this screen, so the exit cannot be refused.
+    confirmExit: hasHistory ? () => true : undefined,
   });
 
   return (
@@ -41,7 +44,6 @@ function SetupForm({ setup: { game, team, players, defaults, sessions } }) {
           eyebrow={joinParts(formatLongDate(game.date), game.venue)}
           title={`${getTeamLabel(team)} vs ${getOpponentLabel(game)}`}
         />
-        <ExistingSessionNotice gameId={game.id} sessions={sessions} />
         <FormatPanel form={form} />
         <Panel isCompact>
           <SwitchRow
@@ -57,8 +59,14 @@ function SetupForm({ setup: { game, team, players, defaults, sessions } }) {
         <TrackedPlayersPanel form={form} players={players} />
       </ScrollBody>
       <ScreenFooter>
+        <ExistingSessionNotice gameId={game.id} sessions={sessions} />
         <FieldMessage error={form.submitError} />
-        <Button label="Save setup" isBusy={isSaving} onPress={submitForm} />
+        <Button
+          label="Save setup"
+          variant={hasHistory ? 'secondary' : 'primary'}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
       </ScreenFooter>
     </>
   );

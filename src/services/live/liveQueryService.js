@@ -4,6 +4,7 @@ import { getSyncFields, needsClockSync } from '../../models/live/gameClock';
 import { compareSessionsOldestFirst, isApplied } from '../../models/live/liveSession';
 import { computeLiveCounters, computeLiveScore, findCurrentGoalkeeperId } from '../../models/live/liveTotals';
 import { schedulePenalties } from '../../models/live/penalties';
+import { toLocalDate } from '../../models/localDate';
 import { comparePlayersByJersey } from '../../models/player';
 import { liveActionSchema } from '../../models/schemas/liveActionSchema';
 import { liveSessionSchema } from '../../models/schemas/liveSessionSchema';
@@ -78,14 +79,16 @@ export async function listOpenSessions({ store }) {
     .map((session) => ({ session, game: games.getById(session.gameId) }));
 }
 
-/** Resolves to the open sessions of `mode`, and its other saved games, newest first. */
+/** Resolves to the open sessions of `mode`, and its other saved games: from today onwards, then the past ones. */
 export async function listLiveChoices(context, mode) {
   const openSessions = (await listOpenSessions(context)).filter(({ game }) => game.mode === mode);
   const openGameIds = new Set(openSessions.map(({ game }) => game.id));
   const otherGames = (await listGames(context, mode)).filter(
     (game) => game.status === 'saved' && !openGameIds.has(game.id),
   );
-  return { openSessions, otherGames };
+  const today = toLocalDate(context.device.getTime());
+  const upcomingGames = otherGames.filter((game) => game.date >= today).reverse();
+  return { openSessions, otherGames: [...upcomingGames, ...otherGames.filter((game) => game.date < today)] };
 }
 
 function findLastTeamSession({ liveSessions, games }, teamId) {
@@ -110,7 +113,7 @@ export async function getLiveSetup({ store }, gameId) {
     .sort(comparePlayersByJersey);
 
   const lastSession = findLastTeamSession(collections, game.teamId);
-  const availableLines = lines.filter((line) => !line.didNotPlay);
+  const availableLines = lines.filter((line) => !line.didNotPlay && !playersById[line.playerId].deleted);
   const goalkeeperLine =
     availableLines.find((line) => line.playerId === lastSession?.startGoalkeeperId && line.role === 'goalkeeper') ??
     availableLines.find((line) => line.role === 'goalkeeper');

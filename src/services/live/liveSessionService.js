@@ -1,5 +1,6 @@
 import { ValidationError } from '../../models/errors';
-import { deriveGameFields } from '../../models/game';
+import { deriveGameFields, getGameFormat } from '../../models/game';
+import { convertEventTime } from '../../models/gameEvent';
 import { pickFormat } from '../../models/gameFormat';
 import { listActiveActions } from '../../models/live/actionHistory';
 import { getSyncFields } from '../../models/live/gameClock';
@@ -29,12 +30,20 @@ function getNextCreatedAt(liveSessions, gameId, nowMs) {
   return Math.max(nowMs, ...timestamps.filter(Number.isInteger));
 }
 
+/** Keeps the time left of the game's events under its new `format`. */
+function stageEventTimes(gameEvents, game, format) {
+  for (const event of gameEvents.listBy('gameId', game.id)) {
+    const converted = convertEventTime(event, getGameFormat(game), format);
+    if (converted.clockSec !== event.clockSec) gameEvents.putRecord(converted);
+  }
+}
+
 /** Starts a session for `gameId` and locks its tracked players. `values` holds the fields of liveSetupSchema. */
 export function startSession({ store, device }, gameId, values) {
   // liveActions is listed so that no session is started while its taps could not be saved.
   return store.runTransaction(
-    ['games', 'statLines', 'liveSessions', 'liveActions'],
-    ({ games, statLines, liveSessions }) => {
+    ['games', 'statLines', 'gameEvents', 'liveSessions', 'liveActions'],
+    ({ games, statLines, gameEvents, liveSessions }) => {
       const game = requireRecord(games, gameId, 'game');
       if (game.status === 'draft') throw new ValidationError('Save this game before scoring it live.');
       const setup = parseInput(liveSetupSchema, values);
@@ -43,6 +52,7 @@ export function startSession({ store, device }, gameId, values) {
       }
       const roles = getTrackedRoles(statLines, gameId, setup.trackedPlayerIds);
       const createdAt = getNextCreatedAt(liveSessions, gameId, device.getTime());
+      stageEventTimes(gameEvents, game, setup);
       games.putRecord({ ...game, format: pickFormat(setup), trackedLocked: true });
       return liveSessions.putRecord(createLiveSession({ id: device.createId(), gameId, createdAt, setup, roles }));
     },
@@ -90,6 +100,7 @@ export function addTrackedPlayer({ store }, sessionId, playerId) {
       if (game.mode === 'individual') throw new ValidationError('An individual game tracks one player.');
 
       let line = statLines.getById(getStatLineId(game.id, playerId));
+      if (line?.didNotPlay) statLines.putRecord({ ...line, didNotPlay: false });
       if (!line) {
         const role = getDefaultRole(requireRecord(players, playerId, 'player'));
         line = statLines.putRecord(createStatLine({ gameId: game.id, playerId, role }));
