@@ -126,3 +126,27 @@ describe('time in goal', () => {
     expect((await live.getSavedLine('reyes')).minutes).toBe(38);
   });
 });
+
+describe('with a starting score, time in goal', () => {
+  const setup = { startOur: 5, startTheir: 4 };
+
+  async function getFinalMinutes(live) {
+    await live.endGame();
+    await live.applySession();
+    return (await live.getSavedLine('reyes')).minutes;
+  }
+
+  test('counts from the time at which the scorer joined', async () => {
+    const live = await createLiveDriver({ setup });
+    await live.advancePeriod();
+    await live.setClock({ period: 3, elapsedSec: 360 });
+    expect(await getFinalMinutes(live)).toBe(18);
+  });
+
+  test('keeps its start once an action is recorded', async () => {
+    const live = await createLiveDriver({ setup });
+    await live.recordAction('save');
+    await live.setClock({ period: 3, elapsedSec: 360 });
+    expect(await getFinalMinutes(live)).toBe(48);
+  });
+});

@@ -38,13 +38,12 @@ function AbsencePanel({ lines, playersById, onToggle }) {
   );
 }
 
-function UnfinishedGameNotice({ session, onEndGame }) {
+function UnfinishedGameNotice({ session, hasGoalkeeper, onEndGame }) {
   if (session.state === 'ended') return null;
   const gameTime = formatGameTime(session, { period: session.currentPeriod, clockSec: session.elapsedSec });
+  const consequence = hasGoalkeeper ? `, so time in goal counts only up to ${gameTime}` : '';
   return (
-    <Notice
-      message={`The game has not ended, so time in goal counts only up to ${gameTime}. You can continue scoring after applying.`}
-    >
+    <Notice message={`The game has not ended${consequence}. You can continue scoring after applying.`}>
       <Button variant="secondary" icon="endGame" label="It was played to the end" onPress={onEndGame} />
     </Notice>
   );
@@ -72,7 +71,11 @@ export function ApplyPreview({ source, participants: { players }, isApplying, on
           titleVariant="score"
           badges={badges}
         />
-        <UnfinishedGameNotice session={session} onEndGame={onEndGame} />
+        <UnfinishedGameNotice
+          session={session}
+          hasGoalkeeper={lines.some((line) => line.isGoalkeeper)}
+          onEndGame={onEndGame}
+        />
         {hasSavedValues && (
           <Notice
             tone="warning"
