@@ -30,12 +30,12 @@ export function renderPeriodTable({ game, team, events }, tableOptions) {
 export function renderBoxScore(detail, tableOptions) {
   const { field, goalkeepers, absentPlayers } = buildBoxScore(detail);
   const namesByLineId = new Map(detail.lines.map((line) => [line.id, formatLineName(line, detail.playersById)]));
-  const renderPlayerTable = (table, title) =>
-    renderTable(relabelRows(table, namesByLineId), { title, rowHeading: 'Player', hasLegend: true, ...tableOptions });
+  const renderPlayerTable = (table, headings) =>
+    renderTable(relabelRows(table, namesByLineId), { ...headings, hasLegend: true, ...tableOptions });
   const absentNames = absentPlayers.map(formatJerseyAndName).join(', ');
   return [
-    renderPlayerTable(field, 'Field'),
-    renderPlayerTable(goalkeepers, 'Goalkeepers'),
+    renderPlayerTable(field, { title: 'Field', rowHeading: 'Player' }),
+    renderPlayerTable(goalkeepers, { title: 'Goalkeepers', rowHeading: 'Goalkeeper' }),
     hasPartialShutout(detail.game, detail.lines) && PARTIAL_SHUTOUT_NOTE,
     absentNames && markup`<p class="footnote"><strong>Did not play:</strong> ${absentNames}</p>`,
   ];
