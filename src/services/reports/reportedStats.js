@@ -5,7 +5,7 @@ import { describeStats } from '../../models/season/seasonLabels';
 import { formatCount } from '../../utils/text';
 import { getStats } from '../statsService';
 import { markup } from './markup';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 /** Resolves to the result of getStats, which must hold at least one game. */
 export async function loadReportedStats(context, filter) {

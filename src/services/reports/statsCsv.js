@@ -7,7 +7,7 @@ import { ROLE_LABELS } from '../../models/stats';
 import { shareTextFile } from '../exportFiles';
 import { BYTE_ORDER_MARK, formatCsvRow } from './csv';
 import { formatStatsFileTitle, loadReportedStats } from './reportedStats';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 const GAMES_PER_BATCH = 20;
 const MODE_LABELS = { individual: 'Individual', coach: 'Coach' };

@@ -5,7 +5,7 @@ import { splitIntoChunks } from '../../../utils/collections';
 import { joinParts } from '../../../utils/text';
 import { markup } from '../markup';
 import { renderBoxScore, renderPeriodTable } from '../pdfBoxScore';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 
 const GAMES_PER_BATCH = 8;
 const PERIOD_TABLE_OPTIONS = { rowHeading: '', widthPt: 220, maxFontSizePt: 7.5 };
