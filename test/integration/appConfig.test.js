@@ -37,6 +37,12 @@ test('Android requests only the permissions that the app uses', () => {
   expect([...requestedNames].sort()).toEqual(expectedNames.map((name) => `android.permission.${name}`));
 });
 
+test('Android does not require a camera', () => {
+  expect(manifest['uses-feature']).toContainEqual({
+    $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+  });
+});
+
 test('Android excludes the records from system backups', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
