@@ -5,18 +5,31 @@ const DialogContext = createContext(null);
 
 function createDialogApi({ ConfirmDialog, MenuDialog }, setDialogs) {
   let nextKey = 0;
+  let openDialogs = [];
+
+  function setOpenDialogs(dialogs) {
+    openDialogs = dialogs;
+    setDialogs(dialogs);
+  }
+
+  const isDialogOpen = (Component, { title, message }) =>
+    openDialogs.some(
+      (dialog) => dialog.Component === Component && dialog.props.title === title && dialog.props.message === message,
+    );
 
   /** Renders `<Component {...props} onClose />`. Resolves to onClose's argument, or undefined if dismissed. */
   function showDialog(Component, props = {}) {
+    // A double tap requests the same dialog twice.
+    if (isDialogOpen(Component, props)) return Promise.resolve(undefined);
     Keyboard.dismiss();
     nextKey += 1;
     const key = nextKey;
     return new Promise((resolve) => {
       function closeDialog(result) {
-        setDialogs((dialogs) => dialogs.filter((dialog) => dialog.key !== key));
+        setOpenDialogs(openDialogs.filter((dialog) => dialog.key !== key));
         resolve(result);
       }
-      setDialogs((dialogs) => [...dialogs, { key, Component, props, closeDialog }]);
+      setOpenDialogs([...openDialogs, { key, Component, props, closeDialog }]);
     });
   }
 

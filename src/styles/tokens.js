@@ -6,17 +6,20 @@ export const TOUCH_TARGET_DP = 48;
 export const SPLIT_LAYOUT_MIN_WIDTH_DP = 768;
 export const CONTENT_MAX_WIDTH_DP = 760;
 
+// Android's default font padding would make each line about 10% taller than on iOS.
+const createTextStyle = (fontFamily, fontSize) => ({ fontFamily, fontSize, includeFontPadding: false });
+
 export const TEXT_VARIANTS = {
-  caption: { fontFamily: FONT_FAMILY.regular, fontSize: 12 },
-  captionBold: { fontFamily: FONT_FAMILY.bold, fontSize: 12 },
-  eyebrow: { fontFamily: FONT_FAMILY.bold, fontSize: 12, letterSpacing: 1, textTransform: 'uppercase' },
-  small: { fontFamily: FONT_FAMILY.regular, fontSize: 14 },
-  smallBold: { fontFamily: FONT_FAMILY.bold, fontSize: 14 },
-  body: { fontFamily: FONT_FAMILY.regular, fontSize: 16 },
-  bodyBold: { fontFamily: FONT_FAMILY.bold, fontSize: 16 },
-  heading: { fontFamily: FONT_FAMILY.bold, fontSize: 18 },
-  title: { fontFamily: FONT_FAMILY.bold, fontSize: 22 },
-  number: { fontFamily: FONT_FAMILY.numeric, fontSize: 22 },
-  figure: { fontFamily: FONT_FAMILY.numeric, fontSize: 26 },
-  score: { fontFamily: FONT_FAMILY.numeric, fontSize: 44 },
+  caption: createTextStyle(FONT_FAMILY.regular, 12),
+  captionBold: createTextStyle(FONT_FAMILY.bold, 12),
+  eyebrow: { ...createTextStyle(FONT_FAMILY.bold, 12), letterSpacing: 1, textTransform: 'uppercase' },
+  small: createTextStyle(FONT_FAMILY.regular, 14),
+  smallBold: createTextStyle(FONT_FAMILY.bold, 14),
+  body: createTextStyle(FONT_FAMILY.regular, 16),
+  bodyBold: createTextStyle(FONT_FAMILY.bold, 16),
+  heading: createTextStyle(FONT_FAMILY.bold, 18),
+  title: createTextStyle(FONT_FAMILY.bold, 22),
+  number: createTextStyle(FONT_FAMILY.numeric, 22),
+  figure: createTextStyle(FONT_FAMILY.numeric, 26),
+  score: createTextStyle(FONT_FAMILY.numeric, 44),
 };

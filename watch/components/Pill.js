@@ -90,7 +90,7 @@ const useStyles = createRoundStyles(({ palette, scale, targetSize }) => ({
   texts: { flex: 1 },
   input: {
     ...TEXT_VARIANTS.smallBold,
-    textAlign: 'center',
+
     color: palette.text,
     borderWidth: 1,
     borderColor: palette.inputEdge,

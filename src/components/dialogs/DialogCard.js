@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Typography } from '../ui/Typography';
@@ -33,14 +34,13 @@ export function DialogCard({
       {hasOwnList ? (
         content
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           alwaysBounceVertical={false}
-          tabIndex={0}
+
           contentContainerStyle={styles.body}
         >
           {content}
-        </ScrollView>
+        </FormScrollView>
       )}
       <Columns>
         {cancelLabel && <Button variant="secondary" label={cancelLabel} onPress={onCancel} />}

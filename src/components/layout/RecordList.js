@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_MAX_WIDTH_DP, SPACING } from '../../styles/tokens';
+import { KEYBOARD_SCROLL_PROPS } from './FormScrollView';
 
 // By default FlashList anchors the visible rows, which would hide a row inserted at the top.
 export const NO_SCROLL_ANCHORING = { disabled: true };
@@ -18,7 +19,7 @@ export function RecordList({ items, renderItem, header, emptyState }) {
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -1,15 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CONTENT_MAX_WIDTH_DP, SPACING } from '../../styles/tokens';
+import { FormScrollView } from './FormScrollView';
 
 export function ScrollBody(scrollViewProps) {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-      {...scrollViewProps}
-    />
-  );
+  return <FormScrollView contentContainerStyle={styles.content} {...scrollViewProps} />;
 }
 
 const styles = StyleSheet.create({

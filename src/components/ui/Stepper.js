@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { IconButton } from './Button';
@@ -33,9 +33,13 @@ export function Stepper({ label, accessibleName = label, value, onChange, min = 
         <TextInput
           aria-label={accessibleName}
           inputMode="numeric"
+          enterKeyHint="done"
+          // On Android a centred single-line input keeps a drag from its scroll view.
+          multiline={Platform.OS === 'android'}
+          submitBehavior="blurAndSubmit"
           maxLength={3}
           selectTextOnFocus
-          maxFontSizeMultiplier={1.4}
+
           value={isCleared && value === 0 ? '' : String(value)}
           onChangeText={handleChangeText}
           onBlur={() => setIsCleared(false)}
@@ -66,6 +70,7 @@ const useStyles = createThemedStyles((palette) => ({
     minHeight: TOUCH_TARGET_DP,
     padding: 0,
     textAlign: 'center',
+    textAlignVertical: 'center',
     color: palette.text,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -10,9 +10,12 @@ export function TextField({ label, value, onChange, error, hint, multiline = fal
     <Field label={label} error={error} hint={hint}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error || hint}
         value={value}
         onChangeText={onChange}
         multiline={multiline}
+        // Without a return key type, the number pads of iOS have no Done key.
+        enterKeyHint={multiline ? undefined : 'done'}
         placeholderTextColor={palette.muted}
         style={[inputStyles.box, inputStyles.text, error && inputStyles.invalid, multiline && styles.multiline, style]}
         {...inputProps}
