@@ -2,6 +2,9 @@ import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 
 const TEXT_SELECTOR = '[dir], span, input, textarea, select';
 
+// Text width is not exactly proportional to the font size.
+const FIT_MARGIN_RATIO = 0.95;
+
 const SCALED_TEXT_CSS = `
   [data-font-multiplier] { font-size: var(--font-size) !important; line-height: var(--line-height) !important; }`;
 
@@ -36,8 +39,10 @@ function applyMultiplier({ element, fontSize, lineHeight }, multiplier) {
 }
 
 function shrinkToFit(text) {
-  const { clientWidth, scrollWidth } = text.element;
-  if (scrollWidth > clientWidth) applyMultiplier(text, (text.multiplier * (clientWidth - 1)) / scrollWidth);
+  const range = document.createRange();
+  range.selectNodeContents(text.element);
+  const fitRatio = text.element.getBoundingClientRect().width / range.getBoundingClientRect().width;
+  if (fitRatio < 1) applyMultiplier(text, text.multiplier * fitRatio * FIT_MARGIN_RATIO);
 }
 
 function listTextElements(mutation) {

@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   pressDialogButton,
+  simulateFullDisk,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { chooseOption, createGameSeeder, getFigure, openCoachGame, openNewGameForm } from './support/games';
@@ -20,6 +21,7 @@ const createPlayerSeeder = (position) => (context) =>
 
 test('Acceptance 2: 3 goals, 2 assists and 6 shots show 5 points and 50% shooting', async ({ page }) => {
   await openNewGameForm(page, 'Game', createPlayerSeeder('attack'));
+  await pressButton(page, 'Enter stats');
   await fillFields(page, { Goals: 3, Assists: 2, Shots: 6 });
   await pressButton(page, 'Save');
   await expect(getFigure(page, 'Points: 5')).toBeVisible();
@@ -29,6 +31,7 @@ test('Acceptance 2: 3 goals, 2 assists and 6 shots show 5 points and 50% shootin
 test('Acceptance 3: 10 saves of 12 with 2 allowed in 60 minutes show 83% and a GAA of 2.00', async ({ page }) => {
   await openNewGameForm(page, 'Game');
   await chooseOption(page, 'Player', '#1 José Reyes');
+  await openTab(page, 'Stats');
   await fillFields(page, { Saves: 10, 'Shots faced (on goal)': 12, 'Goals allowed': 2, Minutes: 60 });
   await pressButton(page, 'Save');
   await expect(getFigure(page, 'Save %: 83%')).toBeVisible();
@@ -37,6 +40,7 @@ test('Acceptance 3: 10 saves of 12 with 2 allowed in 60 minutes show 83% and a G
 
 test('Acceptance 4: 4 goals on 3 shots block the save with an error', async ({ page }) => {
   await openNewGameForm(page, 'Game', createPlayerSeeder('attack'));
+  await openTab(page, 'Stats');
   await fillFields(page, { Goals: 4, Shots: 3 });
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText([
@@ -65,10 +69,12 @@ test('Acceptance 7: live history disables removing a tracked player, and the ven
 test('Game form: a missing player is created without losing the form', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'New Game');
-  await fillFields(page, { Opponent: 'Lakeview', Assists: 2 });
+  await fillFields(page, { Opponent: 'Lakeview' });
+  await openTab(page, 'Stats');
+  await fillFields(page, { Assists: 2 });
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'Choose a player.')).toBeVisible();
-  await pressButton(page, 'New player');
+  await pressButton(page, 'New Player');
   await fillFields(page, { 'First name': 'Maya' });
   await pressButton(page, 'Save');
   await expect(page.getByRole('option', { name: 'Maya', selected: true })).toBeAttached();
@@ -173,11 +179,31 @@ test('Game form: an unsaved game survives a restart as a draft, and then saves a
 
 test('Game form: leaving a new game offers to keep the draft', async ({ page }) => {
   await openNewGameForm(page, 'Game');
-  await fillFields(page, { Opponent: 'Lakeview', Goals: 4 });
+  await fillFields(page, { Opponent: 'Lakeview' });
+  await openTab(page, 'Stats');
+  await fillFields(page, { Goals: 4 });
   await pressButton(page, 'Back');
   await pressDialogButton(page, 'Keep draft');
   await pressButton(page, /^Lakeview, .*Draft$/);
+  await openTab(page, 'Stats');
   await expect(getTextbox(page, 'Goals')).toHaveValue('4');
+});
+
+test('Game form: a form that waits for Retry accepts no further edit', async ({ page }) => {
+  await openCoachGame(page, createGameSeeder());
+  await pressButton(page, 'Edit');
+  await fillFields(page, { Venue: 'Pines Park' });
+  await simulateFullDisk(page);
+  await pressButton(page, 'Save');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await fillFields(page, { Venue: 'Hawk Field' });
+  await expect(getTextbox(page, 'Venue')).toHaveValue('Pines Park');
+});
+
+test('Dialogs: a double tap on a menu button opens one dialog', async ({ page }) => {
+  await openCoachGame(page, createGameSeeder());
+  await getButton(page, 'Game options').evaluate((button) => [button.click(), button.click()]);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(1);
 });
 
 test('Game form: leaving an edited game asks first', async ({ page }) => {
@@ -198,7 +224,7 @@ test('Game form: a new coach adds a team and 25 players, and continues to live s
   await openTab(page, 'Coach');
   await pressButton(page, 'New Game');
   await fillFields(page, { Opponent: 'Lakeview' });
-  await pressButton(page, 'New team');
+  await pressButton(page, 'New Team');
   await fillFields(page, { 'Team name': 'Hawks' });
   await pressButton(page, 'Save & add roster');
   await fillFields(page, { 'One player per line': rosterText });

@@ -50,6 +50,6 @@ test('About: a package opens to its license text', async ({ page }) => {
   await openApp(page);
   await openMoreItem(page, 'About');
   await pressButton(page, 'Open-source licenses');
-  await getButton(page, /^@expo-google-fonts\/barlow,/).click();
+  await getButton(page, '@expo-google-fonts/barlow').click();
   await expect(page.getByRole('dialog')).toContainText('SIL Open Font License');
 });

@@ -21,7 +21,7 @@ async function chooseRosterFile(page, buffer) {
 async function reviewText(page, text) {
   await fillFields(page, { [TEXT_LABEL]: text });
   await pressButton(page, 'Review');
-  await expect(page.getByRole('heading', { name: 'Review Roster' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Review roster' })).toBeVisible();
 }
 
 test('Roster import: pasting 25 players takes at most six taps from the team', async ({ page }) => {

@@ -82,7 +82,7 @@ test('Tactics: a packet is built from a play and reordered', async ({ page }) =>
   await openApp(page, seedPlaybook);
   await openPlay(page, 'Draw set-up');
   await choosePlayOption(page, 'Add to packet');
-  await pressButton(page, 'New packet');
+  await pressButton(page, 'New Packet');
   await fillFields(page, { 'Packet name': 'Semifinal' });
   await page.getByRole('combobox', { name: 'Game' }).selectOption({ index: 1 });
   await pressButton(page, 'Save');

@@ -65,7 +65,7 @@ test('Teams: a removed player can be added back', async ({ page }) => {
 test('Teams: a new season copies the returning players', async ({ page }) => {
   await openSeededTeam(page);
   await pressButton(page, 'Team options');
-  await pressDialogButton(page, 'New season');
+  await pressDialogButton(page, 'New Season');
   await page.getByRole('checkbox', { name: '#1 José Reyes' }).click();
   await pressButton(page, 'Start season');
   await expect(getVisibleText(page, 'Hawks · 4 players')).toBeVisible();

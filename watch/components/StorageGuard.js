@@ -30,7 +30,7 @@ function BlockedJournal({ blockedEntryCount }) {
       <Pill label="Retry" icon="retry" variant="primary" onPress={reopenJournal} />
       <DestructivePill
         label="Set aside"
-        message="This watch carries on from the last save it can read."
+        message="This watch continues from the last save it can read."
         onConfirm={() => store.quarantineBlockedEntries()}
       />
     </RoundList>

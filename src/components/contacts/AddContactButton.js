@@ -25,9 +25,9 @@ export function AddContactButton({ owner, linkedContacts }) {
     const linkedIds = new Set(linkedContacts.map((contact) => contact.id));
     const otherContacts = (await listContacts(context)).filter((contact) => !linkedIds.has(contact.id));
     await showMenu({
-      title: 'Add a contact',
+      title: 'Add contact',
       items: [
-        { icon: 'add', label: 'New contact', onSelect: () => navigation.navigate('ContactForm', { ownerRef }) },
+        { icon: 'add', label: 'New Contact', onSelect: () => navigation.navigate('ContactForm', { ownerRef }) },
         { icon: 'import', label: 'Import from address book', onSelect: importContact },
         otherContacts.length > 0 && {
           icon: 'link',

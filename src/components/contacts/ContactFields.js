@@ -36,7 +36,7 @@ export function ContactFields({ form, phones, emails }) {
   return (
     <>
       <TextField label="Name" autoCapitalize="words" autoCorrect={false} {...form.getFieldProps('name')} />
-      <TextField label="Relation" placeholder="Mother, guardian, trainer…" {...form.getFieldProps('relation')} />
+      <TextField label="Relation" placeholder="Mother, trainer…" {...form.getFieldProps('relation')} />
       <ChannelField form={form} field="phone" label="Phone" choices={phones} inputMode="tel" />
       <ChannelField form={form} field="email" label="Email" choices={emails} inputMode="email" autoCapitalize="none" />
     </>

@@ -3,7 +3,6 @@ import { listContactChannels } from '../../models/contactChannel';
 import { formatPriority, PRIMARY_PRIORITY } from '../../models/contactLink';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SPACING } from '../../styles/tokens';
-import { joinParts } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Touchable } from '../ui/Touchable';
@@ -15,7 +14,9 @@ export function LinkedContactRow({ contact, priority, onPress, onOpenMenu }) {
   const styles = useStyles();
   const isPrimary = priority === PRIMARY_PRIORITY;
   const [firstChannel] = listContactChannels(contact);
-  const description = joinParts(contact.relation, contact.phone || contact.email || 'No phone or email');
+  const description = [contact.relation, contact.phone || contact.email || 'No phone or email']
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <View style={styles.container}>
@@ -32,7 +33,7 @@ export function LinkedContactRow({ contact, priority, onPress, onOpenMenu }) {
             </Typography>
             <Badge label={formatPriority(priority)} tone={isPrimary ? 'success' : 'neutral'} />
           </View>
-          <Typography variant="small" color="muted" numberOfLines={2}>
+          <Typography variant="small" color="muted">
             {description}
           </Typography>
         </Touchable>

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/ServiceContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatScore, getOpponentLabel, hasScore } from '../../models/game';
 import { formatSessionStage } from '../../models/live/liveSession';
 import { formatShortDate, toLocalDate } from '../../models/localDate';
+import { SPACING } from '../../styles/tokens';
 import { getInitials, joinParts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
@@ -29,6 +31,7 @@ function getScoreAndBadge(game, session) {
  */
 export function GameListCard({ game, description, session, today, ...cardProps }) {
   const device = useDevice();
+  const isLargeText = useIsLargeText();
   const opponent = getOpponentLabel(game);
   const date = formatShortDate(game.date, today ?? toLocalDate(device.getTime()));
   // The venue comes last, so that it is what a long subtitle truncates.
@@ -43,7 +46,7 @@ export function GameListCard({ game, description, session, today, ...cardProps }
       accentColor={badge.tone === 'neutral' ? 'inputEdge' : badge.tone}
       leading={<Avatar text={getInitials(opponent)} />}
       trailing={
-        <View style={styles.outcome}>
+        <View style={isLargeText ? styles.outcomeRow : styles.outcomeColumn}>
           {score !== null && <Typography variant="number">{score}</Typography>}
           <Badge {...badge} />
         </View>
@@ -53,4 +56,13 @@ export function GameListCard({ game, description, session, today, ...cardProps }
   );
 }
 
-const styles = StyleSheet.create({ outcome: { alignItems: 'flex-end', gap: 2 } });
+const styles = StyleSheet.create({
+  outcomeColumn: { alignItems: 'flex-end', gap: 2 },
+  outcomeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+});

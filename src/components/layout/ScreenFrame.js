@@ -4,6 +4,9 @@ import { CONTENT_MAX_WIDTH_DP, SPACING } from '../../styles/tokens';
 import { IconButton } from '../ui/Button';
 import { Typography } from '../ui/Typography';
 
+// A longer title is set smaller when it shares the header with buttons.
+const MAX_SHORT_TITLE_LENGTH = 16;
+
 /** A screen's or pane's header and body. The back button appears when `onBack` is given. */
 export function ScreenFrame({ title, onBack, actions, children }) {
   const styles = useStyles();
@@ -14,8 +17,8 @@ export function ScreenFrame({ title, onBack, actions, children }) {
         <Typography
           role="heading"
           aria-level={1}
-          variant="title"
-          numberOfLines={2}
+          variant={actions && title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
           style={[styles.title, !onBack && styles.titleInset]}
         >
           {title}
@@ -40,7 +43,7 @@ export function ScreenFooter({ children }) {
 const useStyles = createThemedStyles((palette) => ({
   frame: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: SPACING.xs },
   titleInset: { marginLeft: SPACING.md },
   footer: { borderTopWidth: 1, borderTopColor: palette.edge },
   footerContent: {

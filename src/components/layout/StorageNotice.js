@@ -19,7 +19,7 @@ function BlockedJournalNotice({ blockedEntryCount }) {
     const isConfirmed = await requestConfirmation({
       title: `Set aside ${saveCountText}?`,
       message:
-        'Creasebook will carry on from the last save it can read, so your latest changes may be missing. The files that are set aside stay on this device.',
+        'Creasebook will continue from the last save it can read, so your latest changes may be missing. The files that are set aside stay on this device.',
       confirmLabel: 'Set aside',
       isDestructive: true,
     });

@@ -23,7 +23,7 @@ function OwnerSelectField({ ownerType, records, storedOwner, ...fieldProps }) {
     return (
       <Field label={label} hint={`You have no ${ownerType}s yet.`} error={fieldProps.error}>
         <Button
-          variant="secondary"
+          variant="tinted"
           icon="add"
           label={`New ${label}`}
           onPress={() => navigation.navigate(FORM_ROUTE_NAMES[ownerType])}

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useOpenSessions } from '../../hooks/queries/useLiveSessions';
 import { GameListCard } from '../games/GameListCard';
 
 export function ProfileGameCard({ game }) {
   const navigation = useNavigation();
-  return <GameListCard game={game} onPress={() => navigation.navigate('GameDetail', { gameId: game.id })} />;
+  const session = useOpenSessions().data?.find((entry) => entry.game.id === game.id)?.session;
+  return (
+    <GameListCard
+      game={game}
+      session={session}
+      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+    />
+  );
 }

@@ -11,9 +11,16 @@ function listPlaceholderFigures(player) {
   return listHeadlineFigures({ player, totals }).map(({ label }) => ({ label, value: NO_VALUE }));
 }
 
-/** A HeroCard with the figures of `player` or `team`. They load after the card, because they need every stat line. */
+/**
+ * A HeroCard with the career of `player` or the current season of `team`. The figures load after the card, because
+ * they need every stat line.
+ */
 export function ProfileHero({ player, team, ...heroProps }) {
-  const { data, error, refetch } = useStats({ playerId: player?.id ?? null, teamId: team?.id ?? null });
+  const { data, error, refetch } = useStats({
+    playerId: player?.id ?? null,
+    teamId: team?.id ?? null,
+    season: team?.season || null,
+  });
   const stats = error ? undefined : data;
   return (
     <>

@@ -64,7 +64,7 @@ export function ImportRow({ entry, onChange }) {
         onPress={correctRow}
       >
         <View style={styles.texts}>
-          <Typography variant="bodyBold" color={isIncluded ? 'text' : 'muted'} numberOfLines={2}>
+          <Typography variant="bodyBold" color={isIncluded ? 'text' : 'muted'} numberOfLines={3}>
             {title}
           </Typography>
           <Typography variant="small" color="muted">

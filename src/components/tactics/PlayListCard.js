@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { buildStepDrawing } from '../../drawing/stepDrawing';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { FIELD_TYPES } from '../../models/play/fieldTypes';
 import { formatPlaySummary } from '../../models/play/play';
 import { isValidPlay } from '../../services/playService';
 import { Drawing } from '../ui/Drawing';
 import { ListCard } from '../ui/ListCard';
 
-const THUMBNAIL_HEIGHT_DP = 84;
+const THUMBNAIL_SIZE = { width: 92, height: 84 };
+const SMALL_THUMBNAIL_SIZE = { width: 56, height: 51 };
 
 export function StepThumbnail({ fieldType, step }) {
   const drawing = buildStepDrawing(FIELD_TYPES[fieldType], step);
+  const { width, height } = useIsLargeText() ? SMALL_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   return (
-    <View style={styles.thumbnail}>
-      <Drawing drawing={drawing} style={{ width: (THUMBNAIL_HEIGHT_DP * drawing.width) / drawing.height }} />
+    <View style={[styles.thumbnail, { width }]}>
+      <Drawing drawing={drawing} style={{ width: (height * drawing.width) / drawing.height }} />
     </View>
   );
 }
@@ -31,4 +34,4 @@ export function PlayListCard({ play, ...cardProps }) {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { alignItems: 'center', width: 92, marginVertical: -4 } });
+const styles = StyleSheet.create({ thumbnail: { alignItems: 'center', marginVertical: -4 } });

@@ -22,9 +22,7 @@ function SelectionSummary({ title, hint, onDeselect }) {
   return (
     <Panel style={styles.summary}>
       <View aria-live="polite" style={styles.fill}>
-        <Typography variant="smallBold" numberOfLines={1}>
-          {title}
-        </Typography>
+        <Typography variant="smallBold">{title}</Typography>
         <Typography variant="small" color="muted" maxFontSizeMultiplier={1.2}>
           {hint}
         </Typography>

@@ -31,11 +31,7 @@ export function StepStrip({ stepCount, stepIndex, onSelect, children }) {
               isSelected={index === stepIndex}
               onPress={() => onSelect(index)}
             >
-              <Typography
-                variant="number"
-                color={index === stepIndex ? 'onPrimary' : 'text'}
-                maxFontSizeMultiplier={1.5}
-              >
+              <Typography variant="number" color={index === stepIndex ? 'onPrimary' : 'text'}>
                 {index + 1}
               </Typography>
             </ChoiceTile>

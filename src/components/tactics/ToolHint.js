@@ -30,7 +30,7 @@ export function ToolHint({ tool, step }) {
   return (
     hint && (
       <View style={styles.hint}>
-        <Typography variant="captionBold" color="onHero" maxFontSizeMultiplier={1.3} isCentered>
+        <Typography variant="captionBold" color="onHero" isCentered>
           {hint}
         </Typography>
       </View>

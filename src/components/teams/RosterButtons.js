@@ -27,11 +27,11 @@ export function RosterButtons({ team }) {
     return showMenu({
       title: 'Add player',
       items: [
-        { icon: 'addPlayer', label: 'New player', onSelect: openPlayerForm },
+        { icon: 'addPlayer', label: 'New Player', onSelect: openPlayerForm },
         {
           icon: 'team',
           label: 'Existing players',
-          description: 'Their stats carry on from other teams',
+          description: 'Their stats carry over from other teams',
           onSelect: () => addExistingPlayers(otherPlayers),
         },
       ],

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatFullName } from '../../models/player';
 import { removePlayerFromTeam } from '../../services/teamService';
-import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { PlayerListCard } from '../players/PlayerListCard';
 import { IconButton } from '../ui/Button';
 
@@ -24,27 +22,11 @@ export function RosterRow({ team, player }) {
     if (isConfirmed) await removePlayerFromTeam(context, team.id, player.id);
   });
 
-  // The button overlays the card as a sibling: screen readers cannot reach a button nested in another.
   return (
-    <View style={styles.row}>
-      <PlayerListCard
-        player={player}
-        trailing={<View style={styles.buttonSpacer} />}
-        onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
-      />
-      <IconButton
-        icon="close"
-        color="muted"
-        label={`Remove ${name}`}
-        style={styles.removeButton}
-        onPress={removePlayer}
-      />
-    </View>
+    <PlayerListCard
+      player={player}
+      action={<IconButton icon="close" color="muted" label={`Remove ${name}`} onPress={removePlayer} />}
+      onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { justifyContent: 'center' },
-  buttonSpacer: { width: TOUCH_TARGET_DP / 2 },
-  removeButton: { position: 'absolute', right: SPACING.xs },
-});

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const ROW_HEIGHT_DP = 36;
-const CAPTIONED_ROW_HEIGHT_DP = 44;
+const CAPTIONED_ROW_HEIGHT_DP = 52;
 const LABEL_WIDTH_DP = 116;
 const CHARACTER_WIDTH_DP = 8;
 const CELL_PADDING_DP = 16;
@@ -63,7 +63,7 @@ function fitColumns(widths, availableWidth) {
   };
 }
 
-function ColumnScroller({ hasOverflow, onChangeWidth, children }) {
+function ColumnScroller({ hasOverflow, headerSize, onChangeWidth, children }) {
   const styles = useStyles();
   const [isAtEnd, setIsAtEnd] = useState(false);
 
@@ -84,7 +84,9 @@ function ColumnScroller({ hasOverflow, onChangeWidth, children }) {
       </ScrollView>
       {hasOverflow && (
         <View style={styles.scrollCue}>
-          <Glyph name={isAtEnd ? 'back' : 'forward'} size={14} color="link" />
+          <View style={[styles.row, headerSize]}>
+            <Glyph name={isAtEnd ? 'back' : 'forward'} size={14} color="link" />
+          </View>
         </View>
       )}
     </View>
@@ -118,7 +120,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
         </View>
         {rows.map((row) => (
           <View key={row.key} style={[styles.labelCell, styles.bodyRow, rowSize]}>
-            <Typography variant="smallBold" numberOfLines={row.caption ? 1 : 2}>
+            <Typography variant="smallBold" numberOfLines={2}>
               {row.label}
             </Typography>
             {Boolean(row.caption) && (
@@ -129,7 +131,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
           </View>
         ))}
       </View>
-      <ColumnScroller hasOverflow={hasOverflow} onChangeWidth={setAvailableWidth}>
+      <ColumnScroller hasOverflow={hasOverflow} headerSize={headerSize} onChangeWidth={setAvailableWidth}>
         <View role="table" aria-label={label} style={styles.table}>
           <View role="row" style={[styles.row, headerSize]}>
             {columns.map((column, index) => (
@@ -166,7 +168,7 @@ const useStyles = createThemedStyles((palette) => ({
     top: 0,
     bottom: 0,
     left: '100%',
-    paddingTop: 4,
+
     borderLeftWidth: 1,
     borderLeftColor: palette.edge,
   },

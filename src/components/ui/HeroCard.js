@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Badge } from './Badge';
+import { Columns } from './Columns';
 import { Typography } from './Typography';
 
 /** The navy surface with the app's mark, a ball inside the crease ring, in its corner. */
@@ -42,18 +43,18 @@ export function HeroCard({ eyebrow, title, titleVariant = 'title', leading, badg
         </View>
       </View>
       {figures.length > 0 && (
-        <View style={styles.figures}>
+        <Columns minWidth={86}>
           {figures.map(({ label, value }) => (
             <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-              <Typography variant="eyebrow" color="onHeroMuted" maxFontSizeMultiplier={1.1}>
+              <Typography variant="eyebrow" color="onHeroMuted">
                 {label}
               </Typography>
-              <Typography variant="figure" color="onHero" maxFontSizeMultiplier={1.2}>
+              <Typography variant="figure" color="onHero">
                 {value}
               </Typography>
             </View>
           ))}
-        </View>
+        </Columns>
       )}
       {children}
     </HeroSurface>
@@ -98,9 +99,8 @@ const useStyles = createThemedStyles((palette) => ({
   titles: { flex: 1, gap: SPACING.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
   title: { flexShrink: 1, maxWidth: '100%' },
-  figures: { flexDirection: 'row', gap: SPACING.sm },
   figure: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'space-between',
     paddingVertical: SPACING.sm,
     paddingLeft: 10,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getToneSurface } from '../../styles/palettes';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Glyph } from './Glyph';
@@ -7,9 +8,10 @@ import { Typography } from './Typography';
 
 const TONE_ICONS = { neutral: 'about', info: 'about', success: 'check', warning: 'warning', danger: 'warning' };
 
-/** An inline message. `action` is rendered beside it and `children` below it. */
+/** An inline message. `action` is rendered beside it, unless the text is large, and `children` below it. */
 export function Notice({ message, tone = 'info', icon, action, style, children }) {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -20,8 +22,9 @@ export function Notice({ message, tone = 'info', icon, action, style, children }
         <Typography variant="smallBold" color={tone} style={styles.message}>
           {message}
         </Typography>
-        {action}
+        {!isLargeText && action}
       </View>
+      {isLargeText && action}
       {children}
     </View>
   );

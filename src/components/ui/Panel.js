@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
+import { SectionHeading } from './SectionHeading';
 import { Typography } from './Typography';
 
 /** A card with an optional heading. `action` is rendered at the end of the heading row. */
@@ -11,9 +12,7 @@ export function Panel({ title, subtitle, action, isCompact = false, style, child
       {Boolean(title) && (
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Typography role="heading" aria-level={2} variant="heading">
-              {title}
-            </Typography>
+            <SectionHeading>{title}</SectionHeading>
             {Boolean(subtitle) && (
               <Typography variant="small" color="muted">
                 {subtitle}

@@ -22,7 +22,7 @@ export function SearchField({ label, placeholder, value, onChange }) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={[inputStyles.box, inputStyles.text, styles.input]}
+        style={[inputStyles.box, inputStyles.text, styles.input, value !== '' && styles.clearable]}
       />
       <View style={styles.icon}>
         <Glyph name="search" color="muted" />
@@ -42,7 +42,8 @@ export function SearchField({ label, placeholder, value, onChange }) {
 
 const useStyles = createThemedStyles((palette) => ({
   container: { justifyContent: 'center' },
-  input: { paddingLeft: 42, paddingRight: TOUCH_TARGET_DP, borderColor: palette.edge },
+  input: { paddingLeft: 42, paddingRight: 0, borderColor: palette.edge },
+  clearable: { paddingRight: TOUCH_TARGET_DP },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -1,12 +1,16 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+const MAX_LARGE_TABS_PER_ROW = 3;
+
 /** `options` are `{ value, label }`. */
 export function SegmentedTabs({ label, options, value, onChange }) {
   const styles = useStyles();
+  const hasTwoRows = useIsLargeText() && options.length > MAX_LARGE_TABS_PER_ROW;
   return (
     <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => {
@@ -17,13 +21,13 @@ export function SegmentedTabs({ label, options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             label={option.label}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, hasTwoRows && styles.halfWidth, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
             <Typography
               variant="bodyBold"
               color={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={1.2}
+
               isCentered
             >
               {option.label}
@@ -38,6 +42,7 @@ export function SegmentedTabs({ label, options, value, onChange }) {
 const useStyles = createThemedStyles((palette) => ({
   list: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.card,
     borderWidth: 1,
@@ -51,5 +56,6 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  halfWidth: { flexBasis: '40%' },
   selected: { backgroundColor: palette.primary },
 }));

@@ -1,7 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
-import { usePalette } from '../../context/PaletteContext';
+import { Keyboard, Platform, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { Field, useInputStyles } from './Field';
@@ -9,58 +8,86 @@ import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** `options` are `{ value, label }`. Values may be of any type, null included. */
-export function SelectField({ label, options, value, onChange, error, hint, disabled = false }) {
+// On iOS the picker is a tall wheel. Elsewhere it is a dropdown.
+const IS_WHEEL = Platform.OS === 'ios';
+
+/** `options` are `{ value, label }`. Values may be of any type, null included. `action` is rendered beside it. */
+export function SelectField({ label, options, value, onChange, error, hint, action, disabled = false }) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
   const selectedIndex = Math.max(
     0,
     options.findIndex((option) => option.value === value),
   );
-  // On iOS the picker is a tall wheel, so it stays collapsed until its row is pressed.
-  const isWheel = Platform.OS === 'ios';
+  const selectedLabel = options[selectedIndex].label;
+
+  function toggleWheel() {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  }
+
+  const picker = (
+    <Picker
+      aria-label={label}
+      accessibilityLabel={label}
+      enabled={!disabled}
+      selectedValue={String(selectedIndex)}
+      onValueChange={(_itemValue, index) => onChange(options[index].value)}
+      itemStyle={inputStyles.text}
+      style={[inputStyles.text, !IS_WHEEL && styles.dropdown]}
+    >
+      {options.map((option, index) => (
+        <Picker.Item key={String(option.value)} label={option.label} value={String(index)} />
+      ))}
+    </Picker>
+  );
+  // A dropdown cuts a long choice off, so this wrapping copy covers it and lets touches through.
+  const summary = (
+    <View aria-hidden style={styles.summary}>
+      <Typography color={disabled ? 'muted' : 'text'} style={styles.summaryText}>
+        {selectedLabel}
+      </Typography>
+      <Glyph name={isExpanded ? 'collapse' : 'expand'} color={disabled ? 'edge' : 'muted'} />
+    </View>
+  );
 
   return (
     <Field label={label} error={error} hint={hint}>
-      <View style={[inputStyles.box, styles.box, error && inputStyles.invalid]}>
-        {isWheel && (
-          <Touchable
-            label={`${label}, ${options[selectedIndex].label}`}
-            aria-expanded={isExpanded}
-            disabled={disabled}
-            style={styles.summary}
-            onPress={() => setIsExpanded(!isExpanded)}
-          >
-            <Typography style={styles.summaryText}>{options[selectedIndex].label}</Typography>
-            <Glyph name={isExpanded ? 'collapse' : 'expand'} color="muted" />
-          </Touchable>
-        )}
-        {(!isWheel || isExpanded) && (
-          <Picker
-            aria-label={label}
-            accessibilityLabel={label}
-            enabled={!disabled}
-            selectedValue={String(selectedIndex)}
-            onValueChange={(_itemValue, index) => onChange(options[index].value)}
-            dropdownIconColor={palette.muted}
-            itemStyle={inputStyles.text}
-            style={[inputStyles.text, styles.picker]}
-          >
-            {options.map((option, index) => (
-              <Picker.Item key={String(option.value)} label={option.label} value={String(index)} />
-            ))}
-          </Picker>
-        )}
+      <View style={styles.row}>
+        <View style={[inputStyles.box, styles.box, error && inputStyles.invalid]}>
+          {IS_WHEEL && (
+            <Touchable
+              label={`${label}, ${selectedLabel}`}
+              aria-expanded={isExpanded}
+              disabled={disabled}
+              onPress={toggleWheel}
+            >
+              {summary}
+            </Touchable>
+          )}
+          {(!IS_WHEEL || isExpanded) && picker}
+          {!IS_WHEEL && summary}
+        </View>
+        {action}
       </View>
     </Field>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  box: { paddingHorizontal: SPACING.sm, overflow: 'hidden' },
-  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  box: { flex: 1, paddingHorizontal: 0, overflow: 'hidden' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_DP,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    backgroundColor: palette.card,
+    pointerEvents: 'none',
+  },
   summaryText: { flex: 1 },
-  picker: { minHeight: TOUCH_TARGET_DP, marginVertical: -1, borderWidth: 0, backgroundColor: palette.card },
+  dropdown: { position: 'absolute', width: '100%', height: '100%', backgroundColor: palette.card },
 }));

@@ -63,7 +63,7 @@ export function usePlayActions(play, { onDuplicated, onClose }) {
     const packets = await listPackets(context);
     await showMenu({
       title: 'Add to packet',
-      items: [{ icon: 'add', label: 'New packet', onSelect: openPacketForm }, ...packets.map(buildPacketMenuItem)],
+      items: [{ icon: 'add', label: 'New Packet', onSelect: openPacketForm }, ...packets.map(buildPacketMenuItem)],
     });
   });
 

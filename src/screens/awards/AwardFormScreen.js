@@ -1,11 +1,10 @@
 import { AwardImagesField } from '../../components/awards/AwardImagesField';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { OwnerFields } from '../../components/owners/OwnerFields';
-import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
-import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { TextField } from '../../components/ui/TextField';
 import { useServiceContext } from '../../context/ServiceContext';
@@ -31,7 +30,7 @@ function AwardForm({ award, owner }) {
         <Panel>
           <TextField
             label="Title"
-            placeholder="Player of the Week, league title…"
+            placeholder="MVP, league title…"
             autoCapitalize="words"
             {...form.getFieldProps('title')}
           />
@@ -41,10 +40,7 @@ function AwardForm({ award, owner }) {
         </Panel>
         <AwardImagesField {...form.getFieldProps('imageUris')} />
       </ScrollBody>
-      <ScreenFooter>
-        {form.submitError && <Notice tone="warning" message={`Not saved. ${form.submitError}`} />}
-        <Button label="Save" isBusy={isSaving} onPress={submitForm} />
-      </ScreenFooter>
+      <FormFooter error={form.submitError} isBusy={isSaving} onPress={submitForm} />
     </>
   );
 }

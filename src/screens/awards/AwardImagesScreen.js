@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../components/awards/StoredImage';
 import { ZoomableView } from '../../components/awards/ZoomableView';
 import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
-import { IconButton } from '../../components/ui/Button';
-import { Typography } from '../../components/ui/Typography';
+import { Pager } from '../../components/ui/Pager';
 
 export function AwardImagesScreen({ navigation, route }) {
   const { title, imageNames, initialIndex } = route.params;
@@ -27,31 +25,16 @@ export function AwardImagesScreen({ navigation, route }) {
       </ZoomableView>
       {lastIndex > 0 && (
         <ScreenFooter>
-          <View style={styles.pager}>
-            <IconButton
-              icon="back"
-              label="Previous image"
-              isOutlined
-              disabled={index === 0}
-              onPress={() => shiftIndex(-1)}
-            />
-            <Typography variant="bodyBold" aria-live="polite">
-              {positionText}
-            </Typography>
-            <IconButton
-              icon="forward"
-              label="Next image"
-              isOutlined
-              disabled={index === lastIndex}
-              onPress={() => shiftIndex(1)}
-            />
-          </View>
+          <Pager
+            text={positionText}
+            index={index}
+            count={imageNames.length}
+            previousLabel="Previous image"
+            nextLabel="Next image"
+            onChange={setIndex}
+          />
         </ScreenFooter>
       )}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});

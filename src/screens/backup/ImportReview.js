@@ -53,7 +53,7 @@ function ImportPreview({ backup, summary, onImported, onClose }) {
         {hasChanges && reviewCount > 0 && (
           <Notice
             tone="warning"
-            message={`${formatCount(reviewCount, 'game')} changed both here and in the backup, and will need a check afterwards.`}
+            message={`${formatCount(reviewCount, 'game')} changed both here and in the backup, and will need a check afterward.`}
           />
         )}
         <ImportCountsPanel summary={summary} />

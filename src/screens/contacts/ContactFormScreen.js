@@ -1,8 +1,8 @@
 import { ContactFields } from '../../components/contacts/ContactFields';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { useServiceContext } from '../../context/ServiceContext';
@@ -42,9 +42,7 @@ function ContactForm({ storedContact, deviceContact, ownerRef }) {
           <ContactFields form={form} phones={review?.phones} emails={review?.emails} />
         </Panel>
       </ScrollBody>
-      <ScreenFooter>
-        <Button label="Save" isBusy={isSaving} onPress={submitForm} />
-      </ScreenFooter>
+      <FormFooter error={form.submitError} isBusy={isSaving} onPress={submitForm} />
     </>
   );
 }
@@ -55,7 +53,7 @@ export function ContactFormScreen({ navigation, route }) {
   const contactQuery = useContactSnapshot(contactId);
   const editorTitle = contactId ? 'Edit Contact' : 'New Contact';
   return (
-    <ScreenFrame title={deviceContact ? 'Review Contact' : editorTitle} onBack={navigation.goBack}>
+    <ScreenFrame title={deviceContact ? 'Review contact' : editorTitle} onBack={navigation.goBack}>
       <QueryBoundary query={contactQuery}>
         {(detail) => <ContactForm storedContact={detail?.contact} deviceContact={deviceContact} ownerRef={ownerRef} />}
       </QueryBoundary>

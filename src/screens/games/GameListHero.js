@@ -30,7 +30,7 @@ function describePlayerSeason({ subjectId, season, gameCount, record, lastGame, 
     eyebrow: season,
     title: formatFullName(playersById[subjectId] ?? createUnknownPlayer(subjectId)),
     figures: [
-      { label: 'Logged', value: gameCount },
+      { label: 'Games', value: gameCount },
       { label: 'Record', value: formatWinLossRecord(record) },
       nextGame
         ? { label: 'Next', value: formatShortDate(nextGame.date, today) }

@@ -1,7 +1,7 @@
 import licenses from '../../../assets/licenses.json';
 import { RecordList } from '../../components/layout/RecordList';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { ListCard } from '../../components/ui/ListCard';
+import { LinkRow } from '../../components/ui/MenuRow';
 import { useDialogs } from '../../context/DialogContext';
 
 export function LicensesScreen({ navigation }) {
@@ -11,9 +11,9 @@ export function LicensesScreen({ navigation }) {
       <RecordList
         items={licenses.packages}
         renderItem={({ id, license, textIndex }) => (
-          <ListCard
-            title={id}
-            subtitle={license}
+          <LinkRow
+            label={id}
+            description={license}
             onPress={() => showAlert({ title: id, message: licenses.texts[textIndex] })}
           />
         )}

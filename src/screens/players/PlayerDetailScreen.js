@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
+import { Typography } from '../../components/ui/Typography';
 import { usePlayerProfile } from '../../hooks/queries/usePlayers';
 import { formatFullName, formatJerseyAndPosition, HAND_LABELS } from '../../models/player';
 
@@ -39,6 +40,9 @@ function PlayerProfile({ player, teams, games }) {
         leading={<PlayerAvatar player={player} size={player.photoUri ? 80 : 56} />}
         badges={[player.hand && { label: `Hand: ${HAND_LABELS[player.hand]}`, tone: 'info' }]}
       >
+        <Typography variant="small" color="onHeroMuted">
+          Career totals
+        </Typography>
         {games.length > 0 && (
           <Columns>
             <Button

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PlayerFields } from '../../components/players/PlayerFields';
 import { ImageField } from '../../components/profiles/ImageField';
 import { TeamSelectField } from '../../components/teams/TeamSelectField';
-import { Button } from '../../components/ui/Button';
-import { Columns } from '../../components/ui/Columns';
 import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { TextField } from '../../components/ui/TextField';
@@ -31,13 +31,16 @@ function PlayerForm({ player, teamId, previousPlayer, onAddAnother }) {
     onSaved: (savedPlayer, { addsAnother = false } = {}) =>
       addsAnother ? onAddAnother({ previousPlayer: savedPlayer, teamId: form.values.teamId }) : navigation.goBack(),
   });
+  // On Android a keyboard that stays up from the previous screen sends no event, and would cover the footer.
+  const [hasAutoFocus] = useState(() => !player && (Boolean(previousPlayer) || !Keyboard.isVisible()));
+  const isFinished = Boolean(previousPlayer) && !form.isDirty;
 
   return (
     <>
       <ScrollBody>
         {previousPlayer && <Notice tone="success" message={`${formatJerseyAndName(previousPlayer)} was added.`} />}
         <Panel>
-          <PlayerFields form={form} autoFocus={!player} />
+          <PlayerFields form={form} autoFocus={hasAutoFocus} />
           {!player && <TeamSelectField {...form.getFieldProps('teamId')} />}
           <ImageField noun="photo" {...form.getFieldProps('photoUri')} />
           <TextField
@@ -48,18 +51,13 @@ function PlayerForm({ player, teamId, previousPlayer, onAddAnother }) {
           />
         </Panel>
       </ScrollBody>
-      <ScreenFooter>
-        <Columns>
-          {!player && (
-            <Button variant="secondary" label="Save & add another" onPress={() => submitForm({ addsAnother: true })} />
-          )}
-          {previousPlayer && !form.isDirty ? (
-            <Button label="Done" onPress={navigation.goBack} />
-          ) : (
-            <Button label="Save" isBusy={isSaving} onPress={submitForm} />
-          )}
-        </Columns>
-      </ScreenFooter>
+      <FormFooter
+        secondaryButton={!player && { label: 'Save & add another', onPress: () => submitForm({ addsAnother: true }) }}
+        label={isFinished ? 'Done' : 'Save'}
+        error={form.submitError}
+        isBusy={isSaving}
+        onPress={isFinished ? navigation.goBack : submitForm}
+      />
     </>
   );
 }

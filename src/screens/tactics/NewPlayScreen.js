@@ -5,8 +5,8 @@ import { Button } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Columns';
 import { ListCard } from '../../components/ui/ListCard';
 import { Panel } from '../../components/ui/Panel';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
-import { Typography } from '../../components/ui/Typography';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useSetting } from '../../hooks/queries/useSetting';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -59,9 +59,7 @@ export function NewPlayScreen({ navigation }) {
           ))}
         </Columns>
       </Panel>
-      <Typography role="heading" aria-level={2} variant="heading">
-        Or start from a template
-      </Typography>
+      <SectionHeading>Or start from a template</SectionHeading>
     </>
   );
 

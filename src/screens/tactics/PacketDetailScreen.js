@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { RecordActions } from '../../components/layout/RecordActions';
 import { RecordList } from '../../components/layout/RecordList';
@@ -14,7 +13,6 @@ import { usePacket } from '../../hooks/queries/useTactics';
 import { usePacketActions } from '../../hooks/tactics/usePacketActions';
 import { formatPacketGame } from '../../models/play/packet';
 import { deletePacket } from '../../services/packetService';
-import { SPACING } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
 
 const DELETE_PROMPT = {
@@ -57,12 +55,13 @@ function PacketContents({ packet }) {
         />
       }
       renderItem={(play) => (
-        <View style={styles.row}>
-          <View style={styles.card}>
-            <PlayListCard play={play} onPress={() => navigation.push('PlayEditor', { playId: play.id })} />
-          </View>
-          <IconButton icon="menu" label={`Options for ${play.name}`} onPress={() => actions.showPlayMenu(play)} />
-        </View>
+        <PlayListCard
+          play={play}
+          action={
+            <IconButton icon="menu" label={`Options for ${play.name}`} onPress={() => actions.showPlayMenu(play)} />
+          }
+          onPress={() => navigation.push('PlayEditor', { playId: play.id })}
+        />
       )}
     />
   );
@@ -95,8 +94,3 @@ export function PacketDetail({ packetId, onBack }) {
 export function PacketDetailScreen({ navigation, route }) {
   return <PacketDetail packetId={route.params.packetId} onBack={navigation.goBack} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  card: { flex: 1 },
-});

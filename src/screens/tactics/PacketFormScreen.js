@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Button } from '../../components/ui/Button';
 import { Panel } from '../../components/ui/Panel';
 import { SelectField } from '../../components/ui/SelectField';
 import { TextField } from '../../components/ui/TextField';
@@ -44,9 +44,7 @@ function PacketForm({ packet, games, firstPlayId }) {
           />
         </Panel>
       </ScrollBody>
-      <ScreenFooter>
-        <Button label="Save" isBusy={isSaving} onPress={submitForm} />
-      </ScreenFooter>
+      <FormFooter error={form.submitError} isBusy={isSaving} onPress={submitForm} />
     </>
   );
 }

@@ -81,6 +81,7 @@ export function TacticsScreen({ navigation }) {
     navigation.navigate(routeName);
   }
 
+  const isPlaybookEmpty = Object.values(queries).every(({ data }) => data?.length === 0);
   const figures = [
     { label: 'Plays', value: queries.plays.data?.length ?? '—' },
     { label: 'Packets', value: queries.packets.data?.length ?? '—' },
@@ -88,7 +89,7 @@ export function TacticsScreen({ navigation }) {
   ];
   const header = (
     <>
-      <HeroCard eyebrow="Draw it, run it, print it" title="Playbook" figures={figures}>
+      <HeroCard eyebrow="Draw it, run it, print it" title="Playbook" figures={isPlaybookEmpty ? [] : figures}>
         <Columns>
           <Button icon="add" label="New Play" onPress={() => startNewRecord('plays', 'NewPlay')} />
           <Button

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { RecordList } from '../../components/layout/RecordList';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { PlayerCheckboxRow } from '../../components/players/PlayerChecklistDialog';
 import { TeamFields } from '../../components/teams/TeamFields';
-import { Button } from '../../components/ui/Button';
-import { FieldMessage } from '../../components/ui/Field';
 import { Notice } from '../../components/ui/Notice';
-import { Typography } from '../../components/ui/Typography';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useTeamSnapshot } from '../../hooks/queries/useTeams';
 import { useForm } from '../../hooks/useForm';
@@ -36,9 +35,7 @@ function NewSeasonForm({ team, roster }) {
       <Notice message="The new season starts with this team’s players and contacts. Games and awards stay where they are." />
       <TeamFields form={form} seasonHint={team.season && `Follows ${team.season}.`} />
       {roster.length > 0 && (
-        <Typography role="heading" aria-level={2} variant="heading">
-          {`Returning players: ${playerIds.length} of ${roster.length}`}
-        </Typography>
+        <SectionHeading>{`Returning players: ${playerIds.length} of ${roster.length}`}</SectionHeading>
       )}
     </>
   );
@@ -55,10 +52,7 @@ function NewSeasonForm({ team, roster }) {
           />
         )}
       />
-      <ScreenFooter>
-        <FieldMessage error={form.submitError} />
-        <Button label="Start season" isBusy={isSaving} onPress={submitForm} />
-      </ScreenFooter>
+      <FormFooter label="Start season" error={form.submitError} isBusy={isSaving} onPress={submitForm} />
     </>
   );
 }

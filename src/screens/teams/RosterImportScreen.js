@@ -6,6 +6,7 @@ import { TeamSelectField } from '../../components/teams/TeamSelectField';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormValues } from '../../hooks/useFormValues';
 import { importRoster } from '../../services/rosterImportService';
 
 const DISCARD_BUTTONS = { confirmLabel: 'Discard', cancelLabel: 'Keep editing', isDestructive: true };
@@ -19,7 +20,7 @@ export function RosterImportScreen({ navigation, route }) {
   const { requestConfirmation } = useDialogs();
   const [teamId, setTeamId] = useState(initialTeamId);
   const [text, setText] = useState('');
-  const [review, setReview] = useState(null);
+  const { values: review, setValues: setReview, setIsFrozen } = useFormValues(null);
 
   /** Going back from the review returns to the pasted text instead of leaving the screen. */
   async function confirmExit() {
@@ -29,14 +30,14 @@ export function RosterImportScreen({ navigation, route }) {
   }
 
   const [submitImport, isSaving] = useFormSubmit({
-    form: { isDirty: text !== '' || review !== null, validateForm: () => review !== null },
+    form: { isDirty: text !== '' || review !== null, validateForm: () => review !== null, setIsFrozen },
     saveChanges: () => importRoster(context, { rows: review.rows, overwritesSaved: review.overwritesSaved, teamId }),
     onSaved: () => (opensDetail ? navigation.replace('TeamDetail', { teamId }) : navigation.goBack()),
     confirmExit,
   });
 
   return (
-    <ScreenFrame title={review ? 'Review Roster' : 'Import Roster'} onBack={navigation.goBack}>
+    <ScreenFrame title={review ? 'Review roster' : 'Import roster'} onBack={navigation.goBack}>
       {review ? (
         <RosterReview
           teamId={teamId}

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { FormFooter } from '../../components/layout/FormFooter';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
-import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TeamFields } from '../../components/teams/TeamFields';
-import { Button } from '../../components/ui/Button';
-import { Columns } from '../../components/ui/Columns';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useTeamSnapshot } from '../../hooks/queries/useTeams';
 import { useForm } from '../../hooks/useForm';
@@ -39,14 +38,12 @@ function TeamForm({ team, opensDetail }) {
       <ScrollBody>
         <TeamFields form={form} seasonHint={team ? 'Saved games keep their season.' : 'New games take this season.'} />
       </ScrollBody>
-      <ScreenFooter>
-        <Columns>
-          {!team && (
-            <Button variant="secondary" label="Save & add roster" onPress={() => submitForm({ opensImport: true })} />
-          )}
-          <Button label="Save" isBusy={isSaving} onPress={submitForm} />
-        </Columns>
-      </ScreenFooter>
+      <FormFooter
+        secondaryButton={!team && { label: 'Save & add roster', onPress: () => submitForm({ opensImport: true }) }}
+        error={form.submitError}
+        isBusy={isSaving}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ export function AddPlayerButtons({ rosterActions: { choosePlayers, importRoster,
     <Columns minWidth={140}>
       {choosePlayers && <Button variant="secondary" icon="team" label="Add players" onPress={choosePlayers} />}
       {importRoster && <Button variant="secondary" icon="paste" label="Import roster" onPress={importRoster} />}
-      <Button variant="secondary" icon="addPlayer" label="New player" onPress={createPlayer} />
+      <Button variant="secondary" icon="addPlayer" label="New Player" onPress={createPlayer} />
     </Columns>
   );
 }

@@ -104,7 +104,7 @@ export function GameEventDialog({ event, game, team, playersById, onClose }) {
         {...form.getFieldProps('side')}
       />
       <ParticipantFields form={form} players={players} />
-      <TextField label="Detail" placeholder="Extra man, slashing, yellow card…" {...form.getFieldProps('detail')} />
+      <TextField label="Detail" placeholder="Extra man, slashing…" {...form.getFieldProps('detail')} />
     </DialogCard>
   );
 }

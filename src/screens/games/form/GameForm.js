@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenFooter } from '../../../components/layout/ScreenFrame';
+import { FormFooter } from '../../../components/layout/FormFooter';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Button } from '../../../components/ui/Button';
-import { Columns } from '../../../components/ui/Columns';
 import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
 import { SegmentedTabs } from '../../../components/ui/SegmentedTabs';
@@ -22,15 +21,28 @@ import { useGameForm } from './useGameForm';
 import { useGameSubmit } from './useGameSubmit';
 import { useRosterActions } from './useRosterActions';
 
-// One player's stats fit below the details; a roster's need a section of their own.
 const SECTION_LABELS = {
-  individual: { details: 'Details', events: 'Events', notes: 'Notes' },
+  individual: { details: 'Details', players: 'Stats', events: 'Events', notes: 'Notes' },
   coach: { details: 'Details', players: 'Players', events: 'Events', notes: 'Notes' },
 };
 
+/** An individual game's player is chosen under Details, so that section stands in for `players` until there is one. */
+function resolveSection(section, { mode, lines }) {
+  return section === 'players' && mode === 'individual' && lines[0].playerId === null ? 'details' : section;
+}
+
+/** These depend on the stats. Placed last in a section, they never move a stepper that is being tapped. */
+function ScoreHints({ hints }) {
+  return (
+    <>
+      {hints.ourScore && <Notice message={hints.ourScore} />}
+      {hints.theirScore && <Notice message={hints.theirScore} />}
+    </>
+  );
+}
+
 function DetailsSection({ form, rosterActions, onShowPlayers }) {
   const isCoach = form.values.mode === 'coach';
-  const [line] = form.values.lines;
   return (
     <ScrollBody>
       {isCoach ? (
@@ -40,25 +52,31 @@ function DetailsSection({ form, rosterActions, onShowPlayers }) {
       )}
       <DetailsPanel form={form} />
       <ScorePanel form={form} />
-      {!isCoach && (
-        <Panel title="Stats">
-          <StatLineFields
-            line={line}
-            discipline={form.team?.discipline}
-            isLocked={form.lockedPlayerIds.includes(line.playerId)}
-            applyEdit={form.applyEdit}
-          />
-        </Panel>
-      )}
-      {/* These depend on the stats. Placed last, they never move a stepper that is being tapped. */}
-      {form.hints.ourScore && <Notice message={form.hints.ourScore} />}
-      {form.hints.theirScore && <Notice message={form.hints.theirScore} />}
+      <Button variant="tinted" icon="stats" label="Enter stats" onPress={onShowPlayers} />
+      <ScoreHints hints={form.hints} />
+    </ScrollBody>
+  );
+}
+
+function IndividualStatsSection({ form: { values, team, hints, lockedPlayerIds, applyEdit } }) {
+  const [line] = values.lines;
+  return (
+    <ScrollBody>
+      <Panel>
+        <StatLineFields
+          line={line}
+          discipline={team?.discipline}
+          isLocked={lockedPlayerIds.includes(line.playerId)}
+          applyEdit={applyEdit}
+        />
+      </Panel>
+      <ScoreHints hints={hints} />
     </ScrollBody>
   );
 }
 
 function formatSubmitError({ submitError: { message, line }, playersById }) {
-  return line ? `${formatPlayerLabel(playersById[line.playerId])}: ${message}` : `Not saved. ${message}`;
+  return line ? `${formatPlayerLabel(playersById[line.playerId])}: ${message}` : message;
 }
 
 export function GameForm({ source, isLiveGame, initialSection }) {
@@ -66,13 +84,19 @@ export function GameForm({ source, isLiveGame, initialSection }) {
   const rosterActions = useRosterActions(form);
   const [submitForm, isSaving] = useGameSubmit(form);
   const sectionLabels = SECTION_LABELS[form.values.mode];
-  const [requestedSection, setSection] = useState(initialSection);
-  const section = requestedSection in sectionLabels ? requestedSection : 'details';
+  const [section, setSection] = useState(resolveSection(initialSection, form.values));
+  const StatsSection = form.values.mode === 'coach' ? StatTable : IndividualStatsSection;
 
   function handleSave(continuesToLive) {
-    if (findBlockingError(form.values)) setSection('players');
+    if (findBlockingError(form.values)) setSection(resolveSection('players', form.values));
     submitForm({ continuesToLive });
   }
+
+  const getSaveProps = (continuesToLive) => ({
+    label: continuesToLive ? 'Save & Continue' : 'Save',
+    accessibilityHint: continuesToLive ? 'Saves the game and opens live scoring' : undefined,
+    onPress: () => handleSave(continuesToLive),
+  });
 
   return (
     <>
@@ -82,39 +106,24 @@ export function GameForm({ source, isLiveGame, initialSection }) {
       {section === 'details' && (
         <DetailsSection form={form} rosterActions={rosterActions} onShowPlayers={() => setSection('players')} />
       )}
-      {section === 'players' && <StatTable form={form} rosterActions={rosterActions} />}
+      {section === 'players' && <StatsSection form={form} rosterActions={rosterActions} />}
       {section === 'events' && <EventsEditor form={form} />}
       {section === 'notes' && (
         <ScrollBody>
           <NotesPanel {...form.getFieldProps('notes')} />
         </ScrollBody>
       )}
-      <ScreenFooter>
-        {form.submitError && <Notice tone="danger" message={formatSubmitError(form)} />}
-        <Columns minWidth={96}>
-          <Button
-            label="Save"
-            variant={isLiveGame ? 'secondary' : 'primary'}
-            isBusy={isSaving && !isLiveGame}
-            style={styles.saveButton}
-            onPress={() => handleSave(false)}
-          />
-          <Button
-            label="Save & Continue"
-            accessibilityHint="Saves the game and opens live scoring"
-            variant={isLiveGame ? 'primary' : 'secondary'}
-            isBusy={isSaving && isLiveGame}
-            style={styles.saveButton}
-            onPress={() => handleSave(true)}
-          />
-        </Columns>
-      </ScreenFooter>
+      <FormFooter
+        secondaryButton={getSaveProps(!isLiveGame)}
+        error={form.submitError && formatSubmitError(form)}
+        isBusy={isSaving}
+        {...getSaveProps(isLiveGame)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  saveButton: { flexGrow: 1 },
   tabs: {
     alignSelf: 'center',
     width: '100%',

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/ui/Button';
-import { Field, FieldMessage } from '../../../components/ui/Field';
+import { Field } from '../../../components/ui/Field';
 import { LinkRow } from '../../../components/ui/MenuRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
@@ -8,7 +7,6 @@ import { SelectField } from '../../../components/ui/SelectField';
 import { LOCKED_MESSAGE } from '../../../models/game';
 import { selectPlayer, selectTeam } from '../../../models/gameForm/formValues';
 import { formatJerseyAndName } from '../../../models/player';
-import { SPACING } from '../../../styles/tokens';
 import { formatCount, joinParts } from '../../../utils/text';
 import { AddPlayerButtons } from './AddPlayerButtons';
 
@@ -21,16 +19,18 @@ function RecordSelect({ label, options, createLabel, onCreate, error, disabled, 
       </Field>
     );
   }
+  const createButton = (
+    <IconButton isOutlined icon="add" color="link" label={createLabel} disabled={disabled} onPress={onCreate} />
+  );
   return (
-    <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={styles.select}>
-          <SelectField label={label} options={options} disabled={disabled} {...selectProps} />
-        </View>
-        <IconButton isOutlined icon="add" color="link" label={createLabel} disabled={disabled} onPress={onCreate} />
-      </View>
-      <FieldMessage error={error} />
-    </View>
+    <SelectField
+      label={label}
+      options={options}
+      error={error}
+      disabled={disabled}
+      action={createButton}
+      {...selectProps}
+    />
   );
 }
 
@@ -49,7 +49,7 @@ function TeamSelect({ form: { team, options, applyEdit }, onCreate }) {
       ]}
       value={team?.id ?? null}
       onChange={(teamId) => applyEdit(selectTeam, teamId, options.teams)}
-      createLabel="New team"
+      createLabel="New Team"
       onCreate={onCreate}
     />
   );
@@ -72,7 +72,7 @@ export function PlayerPanel({ form, rosterActions }) {
         onChange={(id) => id && applyEdit(selectPlayer, playersById[id], options.teams)}
         error={playerId === null ? submitError?.message : undefined}
         disabled={isLocked}
-        createLabel="New player"
+        createLabel="New Player"
         onCreate={rosterActions.createPlayer}
       />
       {isLocked && <Notice tone="neutral" icon="lock" message={LOCKED_MESSAGE} />}
@@ -101,9 +101,3 @@ export function TeamPanel({ form, rosterActions, onShowPlayers }) {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  select: { flex: 1 },
-});

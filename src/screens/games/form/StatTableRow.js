@@ -44,7 +44,7 @@ function LineupControls({ line, label, isLocked, applyEdit }) {
           onPress={() => applyEdit(setLineFields, line.playerId, { didNotPlay: !line.didNotPlay })}
         >
           <Glyph name={line.didNotPlay ? 'checkboxOn' : 'checkboxOff'} color={line.didNotPlay ? 'link' : 'muted'} />
-          <Typography variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+          <Typography variant="caption" color="muted" isCentered>
             Did not play
           </Typography>
         </Touchable>
@@ -84,10 +84,10 @@ export const StatTableRow = memo(function StatTableRow(props) {
         >
           <Glyph name={isExpanded ? 'collapse' : 'expand'} size={20} color="link" />
           <View style={styles.texts}>
-            <Typography variant="bodyBold" color={line.didNotPlay ? 'muted' : 'text'} numberOfLines={1}>
+            <Typography variant="bodyBold" color={line.didNotPlay ? 'muted' : 'text'}>
               {label}
             </Typography>
-            <Typography variant="caption" color="muted" numberOfLines={1}>
+            <Typography variant="caption" color="muted">
               {describeLine(line)}
             </Typography>
           </View>
@@ -123,10 +123,11 @@ export const StatTableRow = memo(function StatTableRow(props) {
 const useStyles = createThemedStyles((palette) => ({
   container: { paddingVertical: SPACING.xs },
   divider: { borderTopWidth: 1, borderTopColor: palette.edge },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // Top alignment keeps a stepper in place when its tap lengthens the summary.
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginLeft: -SPACING.xs },
   texts: { flex: 1 },
-  checkbox: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  checkbox: { maxWidth: 76, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
   stepper: { width: STEPPER_WIDTH_DP },
   fields: { paddingVertical: SPACING.sm },
 }));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormValues } from '../../../hooks/useFormValues';
 import { buildGameChanges } from '../../../models/gameForm/formChanges';
 import { findBlockingError, getGameHints } from '../../../models/gameForm/formChecks';
 import { setGameFields } from '../../../models/gameForm/formValues';
@@ -9,7 +10,7 @@ import { isEmptyObject, keyById } from '../../../utils/collections';
  * `applyEdit(editValues, ...args)`, whose identity is stable, so that a tap re-renders one row of a full roster.
  */
 export function useGameForm(source) {
-  const [values, setValues] = useState(source.values);
+  const { values, setValues, setIsFrozen } = useFormValues(source.values);
   const [options, setOptions] = useState(source.options);
   const [playersById, setPlayersById] = useState(() => ({ ...source.playersById, ...keyById(source.options.players) }));
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -44,6 +45,7 @@ export function useGameForm(source) {
     submitError: wasSubmitted ? findBlockingError(values) : null,
     applyEdit,
     replaceOptions,
+    setIsFrozen,
     validateForm,
     getFieldProps: (field) => ({
       value: values[field],
