@@ -5,6 +5,7 @@ import { getLiveSetup, listGameSessions } from '../../src/services/live/liveQuer
 import { continueSession, setShotTracking } from '../../src/services/live/liveSessionService';
 import { getGameShots, getSeasonShots } from '../../src/services/shotChartService';
 import { saveDuplicateChoice } from '../../src/services/statsService';
+import { cloneContext, transferBackup } from '../support/backupTransfer';
 import { seedGame, seedTeam } from '../support/factories';
 import { createLiveDriver } from '../support/liveDriver';
 import { createTestContext } from '../support/testContext';
@@ -68,6 +69,18 @@ describe('a location', () => {
   test.each([[[1.2, 0.5]], [[0.5]], [[NaN, 0.5]], ['slot']])('of %j is refused', async (invalidLocation) => {
     const driver = await createLiveDriver();
     await expect(driver.recordAction('goal', 'grant', { location: invalidLocation })).rejects.toThrow(ValidationError);
+  });
+
+  test('that another device added is charted after a merge', async () => {
+    const driver = await createLiveDriver();
+    const { id } = await driver.recordAction('goal', 'grant');
+    const appliedContext = driver.context;
+    const otherContext = cloneContext(appliedContext);
+    await driver.applySession();
+    driver.context = otherContext;
+    await driver.editAction({ id, location });
+    await transferBackup(otherContext, appliedContext);
+    expect((await getSeasonSides(appliedContext)).us.locatedShots).toHaveLength(1);
   });
 });
 
