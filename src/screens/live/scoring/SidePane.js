@@ -10,7 +10,8 @@ import { SPACING } from '../../../styles/tokens';
 /** The timeline and the running box score, beside the cards on a tablet. */
 export function SidePane({ liveState, participants, onPressAction }) {
   const styles = useStyles();
-  // These tables are large, so they render after the tap has painted.
+  // The box score is large, so it renders after the tap has painted. The timeline must not be deferred: FlashList
+  // mutates its layout during render, so an interrupted render gives it undefined items.
   const deferredState = useDeferredValue(liveState);
   return (
     <View style={styles.pane}>
@@ -18,7 +19,7 @@ export function SidePane({ liveState, participants, onPressAction }) {
         Timeline
       </Typography>
       <View style={styles.timeline}>
-        <TimelineList liveState={deferredState} playersById={participants.playersById} onPressAction={onPressAction} />
+        <TimelineList liveState={liveState} playersById={participants.playersById} onPressAction={onPressAction} />
       </View>
       <View style={styles.boxScore}>
         <ScrollBody>
