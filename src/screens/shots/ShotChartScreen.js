@@ -76,6 +76,7 @@ function LockedShotChart() {
   return (
     <ScrollBody>
       <LockedFeature
+        featureKey="shotCharts"
         title="Every shot of the season"
         message="Shooting and save percentages by zone, for the team and for each player. One game’s chart is always free."
       >
