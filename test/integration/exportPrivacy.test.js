@@ -1,9 +1,13 @@
 import { saveContact } from '../../src/services/contactService';
+import { savePacket } from '../../src/services/packetService';
 import { savePlayer } from '../../src/services/playerService';
 import { shareGameReport } from '../../src/services/reports/gameReport';
 import { shareGameSummary } from '../../src/services/reports/gameSummary';
 import { shareMaxPrepsFile } from '../../src/services/reports/maxPreps';
 import { sharePlayerSummary } from '../../src/services/reports/playerSummary';
+import { sharePacketPdf } from '../../src/services/reports/playReport';
+import { shareRecruitingSheet } from '../../src/services/reports/recruitingSheet/recruitingSheet';
+import { shareSeasonBook } from '../../src/services/reports/seasonBook/seasonBook';
 import { shareLinesCsv, shareTotalsCsv } from '../../src/services/reports/statsCsv';
 import { shareStatSheet } from '../../src/services/reports/statSheet';
 import { createPrintingContext, getLastSharedFile } from '../support/printingContext';
@@ -24,6 +28,9 @@ const EXPORTS = {
   'player summary': (context) => sharePlayerSummary(context, { playerId: 'grant' }),
   'CSV of lines': (context) => shareLinesCsv(context, {}),
   'CSV of totals': (context) => shareTotalsCsv(context, {}),
+  'game-day packet': (context) => sharePacketPdf(context, 'packet'),
+  'recruiting sheet': (context) => shareRecruitingSheet(context, 'grant'),
+  'season book': (context) => shareSeasonBook(context, { teamId: 'hawks' }),
 };
 
 async function createMarkedContext() {
@@ -32,6 +39,7 @@ async function createMarkedContext() {
   await savePlayer(context, { id: 'grant', notes: PRIVATE_NOTE });
   await saveContact(context, { ...CONTACT, ownerRef: { ownerType: 'player', ownerId: 'grant' } });
   await saveContact(context, { ...CONTACT, ownerRef: { ownerType: 'team', ownerId: 'hawks' } });
+  await savePacket(context, { id: 'packet', name: 'Game plan', gameId: REPORTED_GAME_ID });
   return context;
 }
 
