@@ -23,9 +23,16 @@ test('Failed save: the player form takes no edit that Retry would lose', async (
 test('Failed save: a form that was covered during Retry closes when it is shown again', async ({ page }) => {
   await openNewGameForm(page, 'Coach');
   const restoreDisk = await submitOnFullDisk(page);
-  await pressButton(page, 'New team');
+  await pressButton(page, 'New Team');
   await restoreDisk();
   await pressButton(page, 'Retry');
   await pressButton(page, 'Back');
   await expect(getButton(page, 'Game options')).toBeVisible();
+});
+
+test('Failed save: the game form takes no edit that Retry would lose', async ({ page }) => {
+  await openNewGameForm(page, 'Coach');
+  await submitOnFullDisk(page);
+  await fillFields(page, { Venue: 'Hawk Field' });
+  await expect(getTextbox(page, 'Venue')).toHaveValue('');
 });
