@@ -20,6 +20,9 @@ export const roleSchema = z.enum(['field', 'goalkeeper']);
 export const disciplineSchema = z.enum(['boys', 'girls']);
 export const periodSchema = z.int().min(1).max(999);
 
+/** A position as a fraction of the field's width or length. */
+export const coordinateSchema = z.number().min(0).max(1);
+
 /** A plain file name inside the images directory, never a path or a URL. */
 export const imageNameSchema = z.string().regex(/^[\w-]{1,100}\.(jpg|png)$/);
 

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { LIVE_ACTIONS } from '../live/liveActionTypes';
-import { countSchema, idSchema, periodSchema, recordShape, sideSchema } from './commonSchemas';
-
-const coordinateSchema = z.number().min(0).max(1);
+import { coordinateSchema, countSchema, idSchema, periodSchema, recordShape, sideSchema } from './commonSchemas';
 
 // Optional fields are omitted when unused, because a season holds thousands of actions.
 export const liveActionInputSchema = z.object({

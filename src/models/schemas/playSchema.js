@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { FIELD_TYPES } from '../play/fieldTypes';
 import { ITEM_KIND_LABELS, PLAY_LIMITS, STROKE_KIND_LABELS } from '../play/play';
-import { idSchema, recordShape, timestampSchema } from './commonSchemas';
+import { coordinateSchema, idSchema, recordShape, timestampSchema } from './commonSchemas';
 
 const hasUniqueIds = (elements) => new Set(elements.map((element) => element.id)).size === elements.length;
-
-const coordinateSchema = z.number().min(0).max(1);
 
 const itemSchema = z.object({
   id: idSchema,
