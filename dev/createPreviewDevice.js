@@ -19,6 +19,7 @@ export function createPreviewCoreDevice(storageName) {
     files: createBrowserFiles(storageName),
     settings: AsyncStorage,
     haptics: { playImpact: ignoreCall, playWarning: ignoreCall },
+    screenReader: { announceMessage: ignoreCall, announceLiveRegion: ignoreCall, focusElement: ignoreCall },
     wakeLock: { acquireLock: ignoreCall, releaseLock: ignoreCall },
   };
 }

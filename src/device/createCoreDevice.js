@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import { createFiles } from './files';
 import { haptics } from './haptics';
+import { screenReader } from './screenReader';
 import { wakeLock } from './wakeLock';
 
 /** The capabilities that the phone and the watch both have. */
@@ -13,6 +14,7 @@ export function createCoreDevice() {
     files: createFiles(Paths.document),
     settings: AsyncStorage,
     haptics,
+    screenReader,
     wakeLock,
   };
 }

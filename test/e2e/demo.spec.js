@@ -7,7 +7,7 @@ test('Demo: /?demo shows the sample season, and a reload does not add it again',
 
   await page.reload();
   await openTab(page, 'Coach');
-  await expect(getButton(page, /Northgate.*6–4/)).toHaveCount(1);
+  await expect(getButton(page, /^Northgate.*6–4/)).toHaveCount(1);
   await openMoreItem(page, 'Contacts');
   await expect(getVisibleText(page, '12 contacts')).toBeVisible();
 });

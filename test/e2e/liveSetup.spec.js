@@ -84,7 +84,7 @@ test('Sideline: only the players ticked in setup get buttons', async ({ page }) 
 test('Sideline: a late arrival gets a card', async ({ page }) => {
   await openLiveSession(page);
   await chooseMenuItem(page, 'Add a late arrival');
-  await pressDialogButton(page, 'New player');
+  await pressDialogButton(page, 'New Player');
   await fillFields(page, { 'Jersey number': 44, 'Last name': 'Yoon' });
   await pressDialogButton(page, 'Add player');
   await recordStats(page, '#44 Yoon', 'Goal');

@@ -183,7 +183,9 @@ test.describe(() => {
   async function saveLateEveningGame(page) {
     await page.clock.setFixedTime('2027-04-10T23:30:00-07:00');
     await openNewGameForm(page, 'Game', (context) => seedTeam(context, { playerCount: 1 }));
-    await fillFields(page, { Opponent: 'Northgate', Shots: 1 });
+    await fillFields(page, { Opponent: 'Northgate' });
+    await pressButton(page, 'Enter stats');
+    await fillFields(page, { Shots: 1 });
     await pressButton(page, 'Save');
     await expect(getButton(page, 'PDF report')).toBeVisible();
     await page.reload();

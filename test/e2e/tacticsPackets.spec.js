@@ -80,7 +80,7 @@ test('Tactics: the editor, the thumbnail and the PDF draw the same paths', async
 
 test('Tactics: a packet is built from a play and reordered', async ({ page }) => {
   await openApp(page, seedPlaybook);
-  await openPlay(page, 'Draw set-up');
+  await openPlay(page, 'Draw setup');
   await choosePlayOption(page, 'Add to packet');
   await pressButton(page, 'New Packet');
   await fillFields(page, { 'Packet name': 'Semifinal' });
@@ -94,12 +94,12 @@ test('Tactics: a packet is built from a play and reordered', async ({ page }) =>
   await pressButton(page, 'Options for 8 m free position');
   await pressButton(page, 'Move up');
   const getCardTop = async (name) => (await getButton(page, name).boundingBox()).y;
-  await expect.poll(async () => (await getCardTop(/^Draw set-up/)) - (await getCardTop(/^8 m/))).toBeGreaterThan(0);
+  await expect.poll(async () => (await getCardTop(/^Draw setup/)) - (await getCardTop(/^8 m/))).toBeGreaterThan(0);
 });
 
 test('Tactics: a renamed play is found by search', async ({ page }) => {
   await openApp(page, seedPlaybook);
-  await openPlay(page, 'Draw set-up');
+  await openPlay(page, 'Draw setup');
   await choosePlayOption(page, 'Rename');
   await fillFields(page, { Name: 'Thunder' });
   await pressDialogButton(page, 'Save');

@@ -39,7 +39,7 @@ test('a live goal raises the score', async () => {
 
 test('a select expands to the picker wheel and shows the picked option', async () => {
   await renderApp();
-  await pressControl('tab', 'Coach');
+  await pressControl('button', 'Coach');
   await pressControl('button', 'New Game');
   await pressControl('button', /^Team, /);
   const wheel = screen.getByLabelText('Team');
@@ -50,13 +50,13 @@ test('a select expands to the picker wheel and shows the picked option', async (
 
 test.each(['Tactics', 'Stats', 'More'])('the %s tab renders', async (name) => {
   await renderApp();
-  await pressControl('tab', name);
+  await pressControl('button', name);
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 
 async function openProScreen(status) {
   await renderApp({ proStore: createFixedProStore(status) });
-  await pressControl('tab', 'More');
+  await pressControl('button', 'More');
   await pressControl('button', 'Pro');
 }
 

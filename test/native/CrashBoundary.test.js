@@ -1,13 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CrashBoundary } from '../../src/components/layout/CrashBoundary';
+import { renderWithDevice } from '../support/renderWithDevice';
 
 test('a screen that throws shows a message, and Try again renders it anew', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const Screen = jest.fn(() => {
     throw new Error('render failure');
   });
-  render(
+  renderWithDevice(
     <CrashBoundary>
       <Screen />
     </CrashBoundary>,

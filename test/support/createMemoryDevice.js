@@ -25,6 +25,7 @@ export function createMemoryDevice({ startTimeMs = TEST_START_TIME_MS, ...overri
       getItem: async (key) => settings.get(key) ?? null,
       setItem: async (key, value) => settings.set(key, value),
     },
+    screenReader: { announceMessage() {}, announceLiveRegion() {}, focusElement() {} },
     sharing: {
       sharedFiles,
       sharedTexts,

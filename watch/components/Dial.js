@@ -10,10 +10,15 @@ const SLOTS = ['top', 'topRight', 'right', 'bottomRight', 'bottom', 'bottomLeft'
 const RING_RADIUS_DP = 70;
 const HUB_DIAMETER_DP = 86;
 
-/** A full-display ring of DialButtons around a DialHub. */
-export function Dial({ children }) {
+/** A full-display ring of DialButtons around a DialHub. It has no room for `title`, so only TalkBack gets it. */
+export function Dial({ title, children }) {
   const styles = useStyles();
-  return <View style={styles.dial}>{children}</View>;
+  return (
+    <View style={styles.dial}>
+      {Boolean(title) && <View accessible role="heading" aria-level={1} aria-label={title} style={styles.title} />}
+      {children}
+    </View>
+  );
 }
 
 /** Render it before the buttons: touch areas are rectangles, and the hub's corners must lie under theirs. */
@@ -39,6 +44,7 @@ function buildSlotStyle(index, { diameter, scale, targetSize }) {
 
 const useStyles = createRoundStyles((metrics) => ({
   dial: { width: metrics.diameter, height: metrics.diameter, alignItems: 'center', justifyContent: 'center' },
+  title: { position: 'absolute', top: 0, width: 1, height: 1 },
   hub: {
     width: HUB_DIAMETER_DP * metrics.scale,
     height: HUB_DIAMETER_DP * metrics.scale,

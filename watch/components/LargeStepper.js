@@ -32,6 +32,7 @@ export function LargeStepper({ label, value, onChange, min = 0, max = 999, extra
         <RoundButton icon="subtract" variant="tinted" {...getStepProps(-1)} />
         <FittedText
           role="status"
+          accessibilityLiveRegion="polite"
           variant="figure"
           color={error ? 'danger' : 'text'}
           style={valueText.length > MAX_LARGE_VALUE_LENGTH ? styles.longValue : styles.value}

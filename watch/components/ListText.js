@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Typography } from '../../src/components/ui/Typography';
+import { useAnnouncement } from '../../src/hooks/useScreenReader';
 import { SPACING } from '../../src/styles/tokens';
 
 export function SectionLabel({ children }) {
@@ -14,11 +15,15 @@ export function ListMessage({ color = 'muted', ...textProps }) {
   return <Typography variant="caption" color={color} isCentered style={styles.message} {...textProps} />;
 }
 
-export const ErrorMessage = ({ children }) => (
-  <ListMessage role="alert" color="danger">
-    {children}
-  </ListMessage>
-);
+/** `children` must be one string. */
+export function ErrorMessage({ children }) {
+  useAnnouncement(children);
+  return (
+    <ListMessage role="alert" color="danger">
+      {children}
+    </ListMessage>
+  );
+}
 
 const styles = StyleSheet.create({
   label: { marginTop: SPACING.xs },

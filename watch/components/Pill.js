@@ -90,7 +90,6 @@ const useStyles = createRoundStyles(({ palette, scale, targetSize }) => ({
   texts: { flex: 1 },
   input: {
     ...TEXT_VARIANTS.smallBold,
-
     color: palette.text,
     borderWidth: 1,
     borderColor: palette.inputEdge,

@@ -26,7 +26,7 @@ function BlockedJournal({ blockedEntryCount }) {
 
   return (
     <RoundList title="Not loaded">
-      <ErrorMessage>{formatCount(blockedEntryCount, 'recent save')} could not be read.</ErrorMessage>
+      <ErrorMessage>{`${formatCount(blockedEntryCount, 'recent save')} could not be read.`}</ErrorMessage>
       <Pill label="Retry" icon="retry" variant="primary" onPress={reopenJournal} />
       <DestructivePill
         label="Set aside"
@@ -54,7 +54,7 @@ export function StorageGuard({ children }) {
         {children}
       </View>
       {isBlocked && (
-        <FullScreenLayer>
+        <FullScreenLayer role="alertdialog" aria-modal aria-label="Storage problem">
           {blockedEntryCount > 0 ? <BlockedJournal blockedEntryCount={blockedEntryCount} /> : <FailedSave />}
         </FullScreenLayer>
       )}

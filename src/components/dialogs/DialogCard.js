@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useInitialFocus } from '../../hooks/useScreenReader';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { FormScrollView } from '../layout/FormScrollView';
@@ -20,6 +21,7 @@ export function DialogCard({
   children,
 }) {
   const styles = useStyles();
+  const focusProps = useInitialFocus();
   const content = (
     <>
       {Boolean(message) && <Typography color="muted">{message}</Typography>}
@@ -28,7 +30,7 @@ export function DialogCard({
   );
   return (
     <View role="dialog" aria-modal aria-label={title} style={[styles.card, hasOwnList && styles.fullHeight]}>
-      <Typography role="heading" aria-level={1} variant="title">
+      <Typography role="heading" aria-level={1} variant="title" {...focusProps}>
         {title}
       </Typography>
       {hasOwnList ? (
@@ -36,6 +38,7 @@ export function DialogCard({
       ) : (
         <FormScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
 
           contentContainerStyle={styles.body}
         >

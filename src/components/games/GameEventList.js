@@ -23,13 +23,13 @@ function GameEventRow({ event, game, team, playersById, hasDivider, children }) 
 
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
-      <View style={styles.time}>
+      <View accessible style={styles.time}>
         <Typography variant="captionBold" color="muted">
           {formatPeriod(format, event.period)}
         </Typography>
         <Typography variant="smallBold">{formatTimeLeft(format, event.period, event.clockSec)}</Typography>
       </View>
-      <View style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Typography variant={event.side === 'us' ? 'bodyBold' : 'body'}>
           {joinParts(EVENT_TYPE_LABELS[event.type], subject)}
         </Typography>

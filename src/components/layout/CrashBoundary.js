@@ -1,14 +1,17 @@
 import { Component } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 function CrashMessage({ onRetry, onBack }) {
   const styles = useStyles();
+  const title = 'This screen ran into a problem';
+  useAnnouncement(title);
   return (
     <View role="alert" style={styles.container}>
-      <EmptyState icon="warning" title="This screen ran into a problem" message="Your saved records are not affected.">
+      <EmptyState icon="warning" title={title} message="Your saved records are not affected.">
         <Button label="Try again" icon="retry" onPress={onRetry} />
         {onBack && <Button variant="secondary" label="Go back" onPress={onBack} />}
       </EmptyState>

@@ -25,7 +25,7 @@ export function RecordActions({ noun, menu, deletePrompt, deleteRecord, onEdit, 
   return (
     <>
       {' '}
-      <IconButton icon="edit" label="Edit" onPress={onEdit} />
+      {onEdit && <IconButton icon="edit" label="Edit" onPress={onEdit} />}
       {menu ? (
         <IconButton icon="menu" label={menu.title} onPress={openMenu} />
       ) : (

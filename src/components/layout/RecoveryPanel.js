@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { getErrorMessage } from '../../services/getErrorMessage';
 import { resetCollection, restorePreviousCopy } from '../../services/recoveryService';
 import { COLLECTION_UNREADABLE } from '../../services/store/StorageError';
@@ -39,16 +40,13 @@ function CollectionRecoveryButtons({ collectionName, onRecovered }) {
 }
 
 /** Explains a failed load and offers the ways to recover. `title` replaces the default, and `children` are extra buttons. */
-export function RecoveryMessage({ error, onRetry, title, children }) {
+export function RecoveryMessage({ error, onRetry, title = 'This could not be loaded', children }) {
+  useAnnouncement(title);
   const isUnreadable = error.code === COLLECTION_UNREADABLE;
   const advice = isUnreadable ? ' Restoring rebuilds them from the previous copy and every save since.' : '';
   return (
     <View role="alert">
-      <EmptyState
-        icon="warning"
-        title={title ?? 'This could not be loaded'}
-        message={`${getErrorMessage(error)}${advice}`}
-      >
+      <EmptyState icon="warning" title={title} message={`${getErrorMessage(error)}${advice}`}>
         <Button label="Retry" icon="retry" onPress={onRetry} />
         {children}
         {isUnreadable && <CollectionRecoveryButtons collectionName={error.collectionName} onRecovered={onRetry} />}

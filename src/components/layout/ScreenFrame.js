@@ -43,7 +43,7 @@ export function ScreenFooter({ children }) {
 const useStyles = createThemedStyles((palette) => ({
   frame: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.xs },
-  title: { flex: 1, marginVertical: SPACING.xs },
+  title: { flex: 1, marginVertical: SPACING.xs, marginRight: SPACING.xs },
   titleInset: { marginLeft: SPACING.md },
   footer: { borderTopWidth: 1, borderTopColor: palette.edge },
   footerContent: {

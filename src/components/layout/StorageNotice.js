@@ -57,6 +57,7 @@ function FailedFoldNotice() {
   return (
     <Notice
       tone="warning"
+      isAnnounced
       message="Storage may be full. Your records are saved, but free some space before the next game."
       action={<IconButton icon="close" label="Dismiss" color="warning" onPress={() => store.clearFoldError()} />}
       style={styles.notice}

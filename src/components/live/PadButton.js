@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS } from '../../styles/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -10,11 +11,12 @@ export function PadButton({ label, caption, tone = 'info', textVariant = 'bodyBo
   const styles = useStyles();
   const color = TEXT_COLORS[tone] ?? tone;
   // The pad has a fixed layout, so its text scales only as far as the buttons have room.
-  const textProps = { color, isCentered: true, maxFontSizeMultiplier: 1.15 };
+  const textProps = { color, isCentered: true, maxFontSizeMultiplier: textVariant === 'captionBold' ? 1 : 1.15 };
+  const isPadded = useWindowDimensions().fontScale <= 1 && textVariant === 'bodyBold' && !caption;
   return (
     <Touchable
       label={caption ? `${label} ${caption}` : label}
-      style={[styles.button, styles[tone], textVariant === 'bodyBold' && !caption && styles.padded, style]}
+      style={[styles.button, styles[tone], isPadded && styles.padded, style]}
       {...touchableProps}
     >
       <Typography variant={textVariant} {...textProps}>

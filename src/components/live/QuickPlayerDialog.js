@@ -11,7 +11,7 @@ export function QuickPlayerDialog({ onClose }) {
   const form = useForm(playerInputSchema, PLAYER_DEFAULTS);
   const confirmButton = <Button label="Add player" onPress={() => form.validateForm() && onClose(form.changes)} />;
   return (
-    <DialogCard title="New player" onCancel={onClose} confirmButton={confirmButton}>
+    <DialogCard title="New Player" onCancel={onClose} confirmButton={confirmButton}>
       <TextField label="Jersey number" inputMode="numeric" {...form.getFieldProps('jerseyText')} />
       <Columns>
         <TextField label="First name" autoCapitalize="words" autoCorrect={false} {...form.getFieldProps('firstName')} />

@@ -15,6 +15,7 @@ import { Typography } from '../ui/Typography';
 const TimelineRow = memo(function TimelineRow({ action, time, title, detail, score, scoringSide, onPress }) {
   const styles = useStyles();
   const label = [time, title, detail].filter(Boolean).join(', ');
+  const scoreHint = score ? `Score ${formatScore(score)}` : undefined;
   const content = (
     <>
       <Typography variant="small" color="muted" style={styles.time}>
@@ -33,12 +34,12 @@ const TimelineRow = memo(function TimelineRow({ action, time, title, detail, sco
   );
   if (!onPress)
     return (
-      <View accessible role="group" aria-label={label} style={styles.row}>
+      <View accessible role="group" aria-label={label} accessibilityHint={scoreHint} style={styles.row}>
         {content}
       </View>
     );
   return (
-    <Touchable label={label} style={styles.row} onPress={() => onPress(action)}>
+    <Touchable label={label} accessibilityHint={scoreHint} style={styles.row} onPress={() => onPress(action)}>
       {content}
     </Touchable>
   );

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { LIVE_ACTIONS } from '../../models/live/liveActionTypes';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
+import { MeasuredArea } from '../layout/MeasuredArea';
 import { PadButton } from '../live/PadButton';
-import { MeasuredArea } from '../tactics/MeasuredArea';
 import { TappableField } from './TappableField';
 import { ZoneButtons } from './ZoneButtons';
 

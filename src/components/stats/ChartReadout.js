@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useLiveRegion } from '../../hooks/useScreenReader';
 import { hasScore } from '../../models/game';
 import { formatShortResult } from '../../models/season/seasonLabels';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -17,6 +18,9 @@ export function ChartReadout({ chart, selectedIndex, onSelect }) {
   const gameText = joinParts(label, hasScore(game) && formatShortResult(game));
   const valuesText = chart.figures.map((figure) => `${figure.label} ${figure.formatValue(totals)}`).join(', ');
 
+  const readoutText = `${gameText}: ${valuesText}`;
+  useLiveRegion(readoutText);
+
   return (
     <View style={styles.readout}>
       <IconButton
@@ -26,13 +30,13 @@ export function ChartReadout({ chart, selectedIndex, onSelect }) {
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <Touchable
-        label={`${gameText}: ${valuesText}`}
+        label={readoutText}
         accessibilityHint="Opens the game"
         aria-live="polite"
         style={styles.game}
         onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
       >
-        <Typography variant="smallBold" color="link" isCentered numberOfLines={2}>
+        <Typography variant="smallBold" color="link" isCentered>
           {gameText}
         </Typography>
         <View style={styles.values}>

@@ -4,12 +4,13 @@ import { useDialogs } from '../../context/DialogContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { filterBySearch } from '../../utils/text';
+import { isLongList, ListDialogCard } from '../dialogs/ListDialogCard';
+import { EmptyState } from '../ui/EmptyState';
 import { Glyph } from '../ui/Glyph';
 import { SearchField } from '../ui/SearchField';
 import { RadioRow } from '../ui/ToggleRows';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
-import { isLongList, ListDialogCard } from './ListDialogCard';
 
 function FilterDialog({ label, options, value, onClose }) {
   const [searchText, setSearchText] = useState('');
@@ -26,10 +27,10 @@ function FilterDialog({ label, options, value, onClose }) {
       renderItem={(item) => (
         <RadioRow label={item.label} isSelected={item.value === value} onPress={() => onClose(item)} />
       )}
+      emptyState={<EmptyState icon="search" title="Nothing matches" message="Try fewer letters." />}
       onCancel={onClose}
     >
       {isLong && <SearchField label="Search" placeholder="Search" value={searchText} onChange={setSearchText} />}
-      {items.length === 0 && <Typography color="muted">Nothing matches. Try fewer letters.</Typography>}
     </ListDialogCard>
   );
 }

@@ -19,9 +19,7 @@ export function LeaderRow({ row, isSelected, onPress }) {
         </Typography>
       </View>
       <View style={styles.texts}>
-        <Typography variant="bodyBold" numberOfLines={2}>
-          {row.label}
-        </Typography>
+        <Typography variant="bodyBold">{row.label}</Typography>
         <Typography variant="caption" color="muted">
           {row.detail}
         </Typography>

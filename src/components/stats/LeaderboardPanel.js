@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
 import { selectTopRows } from '../../models/season/leaders';
 import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
+import { ListDialogCard } from '../dialogs/ListDialogCard';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Typography } from '../ui/Typography';
 import { LeaderRow } from './LeaderRow';
-import { ListDialogCard } from './ListDialogCard';
 
 const TOP_ROW_COUNT = 3;
 

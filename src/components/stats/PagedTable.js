@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { sortTable } from '../../models/season/seasonTables';
-import { IconButton } from '../ui/Button';
 import { DataTable } from '../ui/DataTable';
-import { Typography } from '../ui/Typography';
+import { Pager } from '../ui/Pager';
 
 // DataTable mounts every cell, so the page size bounds the cost of a sort.
 const PAGE_SIZE = 40;
@@ -18,7 +17,7 @@ function getNextSort(sort, key) {
 }
 
 /** A sortable DataTable that shows a long `table` one page at a time. The total is on every page. */
-export function PagedTable({ label, rowHeading, table, labelWidth = 116 }) {
+export function PagedTable({ label, rowHeading, table, labelWidth = 104 }) {
   const isWideLayout = useIsWideLayout();
   const { width, fontScale } = useWindowDimensions();
   const [sort, setSort] = useState(null);
@@ -39,25 +38,14 @@ export function PagedTable({ label, rowHeading, table, labelWidth = 116 }) {
   return (
     <View>
       {pageCount > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            icon="back"
-            label={`${label}: previous page`}
-            isOutlined
-            disabled={pageIndex === 0}
-            onPress={() => setRequestedPageIndex(pageIndex - 1)}
-          />
-          <Typography variant="smallBold" color="muted" aria-live="polite">
-            {`${startIndex + 1}–${startIndex + pageRows.length} of ${bodyRows.length}`}
-          </Typography>
-          <IconButton
-            icon="forward"
-            label={`${label}: next page`}
-            isOutlined
-            disabled={pageIndex === pageCount - 1}
-            onPress={() => setRequestedPageIndex(pageIndex + 1)}
-          />
-        </View>
+        <Pager
+          text={`${startIndex + 1}–${startIndex + pageRows.length} of ${bodyRows.length}`}
+          index={pageIndex}
+          count={pageCount}
+          previousLabel={`${label}: previous page`}
+          nextLabel={`${label}: next page`}
+          onChange={setRequestedPageIndex}
+        />
       )}
       <DataTable
         label={label}
@@ -74,7 +62,3 @@ export function PagedTable({ label, rowHeading, table, labelWidth = 116 }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});

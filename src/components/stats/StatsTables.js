@@ -1,31 +1,17 @@
-import { useDialogs } from '../../context/DialogContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { buildCareer, buildGameLog, buildStatSheet, moveResultToCaption } from '../../models/season/seasonTables';
-import { Button } from '../ui/Button';
+import { ColumnKeyButton } from '../ui/ColumnKeyButton';
 import { Panel } from '../ui/Panel';
 import { PagedTable } from './PagedTable';
 
 function TablePanel({ title, table, ...tableProps }) {
-  const { showAlert } = useDialogs();
   const isWideLayout = useIsWideLayout();
-  const keyText = table.columns
-    .filter((column) => column.abbreviation !== column.label)
-    .map((column) => `${column.abbreviation}: ${column.label}`)
-    .join('\n');
-  const keyButton = (
-    <Button
-      variant="plain"
-      label="Key"
-      accessibleName={`Key to ${title}`}
-      onPress={() => showAlert({ title: 'Key to the columns', message: keyText })}
-    />
-  );
   const hasGaa = table.columns.some((column) => column.key === 'gaa');
   return (
     <Panel
       title={title}
       subtitle={hasGaa ? 'GAA is per 60 minutes' : 'Tap a heading to sort'}
-      action={keyButton}
+      action={<ColumnKeyButton tableLabel={title} columns={table.columns} />}
       isCompact
     >
       <PagedTable label={title} table={isWideLayout ? table : moveResultToCaption(table)} {...tableProps} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../context/DialogContext';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { getItemPoint } from '../../models/play/boardElements';
 import { labelItem, moveItem, removeItem, removeStroke } from '../../models/play/elementEdits';
 import { translatePoint } from '../../models/play/geometry';
@@ -19,11 +20,12 @@ const NUDGES = [
 ];
 
 function SelectionSummary({ title, hint, onDeselect }) {
+  useAnnouncement(`${title} selected`);
   return (
     <Panel style={styles.summary}>
-      <View aria-live="polite" style={styles.fill}>
+      <View style={styles.fill}>
         <Typography variant="smallBold">{title}</Typography>
-        <Typography variant="small" color="muted" maxFontSizeMultiplier={1.2}>
+        <Typography variant="small" color="muted">
           {hint}
         </Typography>
       </View>
@@ -57,11 +59,7 @@ export function SelectedItemPanel({ editor: { board, applyEdit, startTextEdit },
 
   return (
     <>
-      <SelectionSummary
-        title={formatItemName(item)}
-        hint="Tap the field to move it there, or use the arrows."
-        onDeselect={onDeselect}
-      />
+      <SelectionSummary title={formatItemName(item)} hint="Tap the field to move it." onDeselect={onDeselect} />
       <View style={styles.buttons}>
         {NUDGES.map(({ icon, label, offset }) => (
           <IconButton key={label} icon={icon} label={label} isOutlined onPress={() => nudgeItem(offset)} />
@@ -83,7 +81,7 @@ export function SelectedStrokePanel({ editor: { applyEdit }, stroke, onDeselect 
     <>
       <SelectionSummary
         title={`${STROKE_KIND_LABELS[stroke.kind]} line`}
-        hint="Erase it, or tap the field to keep it."
+        hint="Tap the field to keep it."
         onDeselect={onDeselect}
       />
       <Button variant="secondary" icon="erase" label="Erase line" onPress={handleErase} />

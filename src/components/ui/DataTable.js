@@ -168,7 +168,6 @@ const useStyles = createThemedStyles((palette) => ({
     top: 0,
     bottom: 0,
     left: '100%',
-
     borderLeftWidth: 1,
     borderLeftColor: palette.edge,
   },

@@ -1,15 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { Typography } from './Typography';
 
+function FieldError({ message }) {
+  useAnnouncement(message);
+  return (
+    <Typography role="alert" variant="smallBold" color="danger">
+      {message}
+    </Typography>
+  );
+}
+
 export function FieldMessage({ error, hint }) {
-  if (error)
-    return (
-      <Typography role="alert" variant="smallBold" color="danger">
-        {error}
-      </Typography>
-    );
+  if (error) return <FieldError message={error} />;
   return hint ? (
     <Typography variant="small" color="muted">
       {hint}

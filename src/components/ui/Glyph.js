@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { usePalette } from '../../context/PaletteContext';
 
-export const GLYPH_NAMES = {
+const GLYPH_NAMES = {
   about: 'information-outline',
   add: 'plus',
   addPlayer: 'account-plus-outline',
@@ -30,7 +30,6 @@ export const GLYPH_NAMES = {
   endGame: 'flag-checkered',
   erase: 'eraser',
   expand: 'chevron-down',
-  filter: 'filter-variant',
   flip: 'flip-horizontal',
   forward: 'chevron-right',
   freehand: 'draw',

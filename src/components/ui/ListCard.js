@@ -37,7 +37,7 @@ export function ListCard({
         <View style={styles.texts}>
           <Typography variant="heading">{title}</Typography>
           {Boolean(subtitle) && (
-            <Typography variant="small" color="muted">
+            <Typography variant="small" color="muted" numberOfLines={6}>
               {subtitle}
             </Typography>
           )}

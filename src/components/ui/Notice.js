@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { getToneSurface } from '../../styles/palettes';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Glyph } from './Glyph';
@@ -9,9 +10,10 @@ import { Typography } from './Typography';
 const TONE_ICONS = { neutral: 'about', info: 'about', success: 'check', warning: 'warning', danger: 'warning' };
 
 /** An inline message. `action` is rendered beside it, unless the text is large, and `children` below it. */
-export function Notice({ message, tone = 'info', icon, action, style, children }) {
+export function Notice({ message, tone = 'info', icon, isAnnounced = tone === 'danger', action, style, children }) {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
+  useAnnouncement(isAnnounced && message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

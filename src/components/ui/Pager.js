@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
+import { LiveRegion } from './LiveRegion';
 import { Typography } from './Typography';
 
 /** Steps `index` through `count` pages. `text` describes the current one. */
@@ -13,9 +14,9 @@ export function Pager({ text, index, count, previousLabel, nextLabel, onChange }
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Typography variant="bodyBold" aria-live="polite">
-        {text}
-      </Typography>
+      <LiveRegion text={text}>
+        <Typography variant="bodyBold">{text}</Typography>
+      </LiveRegion>
       <IconButton
         icon="forward"
         label={nextLabel}

@@ -10,7 +10,7 @@ const MAX_LARGE_TABS_PER_ROW = 3;
 /** `options` are `{ value, label }`. */
 export function SegmentedTabs({ label, options, value, onChange }) {
   const styles = useStyles();
-  const hasTwoRows = useIsLargeText() && options.length > MAX_LARGE_TABS_PER_ROW;
+  const mayWrap = useIsLargeText() && options.length > MAX_LARGE_TABS_PER_ROW;
   return (
     <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => {
@@ -21,7 +21,7 @@ export function SegmentedTabs({ label, options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             label={option.label}
-            style={[styles.tab, hasTwoRows && styles.halfWidth, isSelected && styles.selected]}
+            style={[styles.tab, mayWrap && styles.wideTab, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
             <Typography
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  halfWidth: { flexBasis: '40%' },
+  // Two to a row on a phone, and four on a tablet.
+  wideTab: { flexBasis: 136 },
   selected: { backgroundColor: palette.primary },
 }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import { useDevice } from '../../context/ServiceContext';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { IconButton } from './Button';
@@ -7,10 +8,16 @@ import { FieldMessage } from './Field';
 import { Typography } from './Typography';
 
 /** A whole number that is stepped within `min` and `max`, or typed. A typed value is left to the form to validate. */
-export function Stepper({ label, accessibleName = label, value, onChange, min = 0, max = 999, step = 1, error, hint }) {
+export function Stepper({ label, accessibleName = label, value, onChange, min = 0, max = 999, error, hint }) {
   const styles = useStyles();
+  const { screenReader } = useDevice();
   // An emptied input means 0, but must stay empty while the user types the new number.
   const [isCleared, setIsCleared] = useState(false);
+
+  function handleStep(nextValue) {
+    onChange(nextValue);
+    screenReader.announceMessage(String(nextValue));
+  }
 
   function handleChangeText(text) {
     if (!/^\d*$/.test(text)) return;
@@ -28,7 +35,7 @@ export function Stepper({ label, accessibleName = label, value, onChange, min = 
           label={`Decrease ${accessibleName}`}
           disabled={value <= min}
           style={styles.button}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => handleStep(Math.max(min, value - 1))}
         />
         <TextInput
           aria-label={accessibleName}
@@ -51,7 +58,7 @@ export function Stepper({ label, accessibleName = label, value, onChange, min = 
           label={`Increase ${accessibleName}`}
           disabled={value >= max}
           style={styles.button}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => handleStep(Math.min(max, value + 1))}
         />
       </View>
       <FieldMessage error={error} hint={hint} />

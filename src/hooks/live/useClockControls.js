@@ -50,7 +50,7 @@ export function useClockControls(liveState) {
     }
     showMenu({
       title: 'End game',
-      message: 'This decides the goalkeepers’ time. You can still add and correct stats afterwards.',
+      message: 'This decides the goalkeepers’ time. You can still add and correct stats afterward.',
       items: [
         {
           icon: 'endGame',

@@ -29,7 +29,7 @@ export function useLateArrival(session, team) {
       title: 'Add a late arrival',
       items: [
         { icon: 'team', label: 'Choose saved players', onSelect: chooseSavedPlayers },
-        { icon: 'addPlayer', label: 'New player', onSelect: createPlayer },
+        { icon: 'addPlayer', label: 'New Player', onSelect: createPlayer },
       ],
     });
     for (const playerId of playerIds ?? []) await addTrackedPlayer(context, session.id, playerId);

@@ -29,7 +29,9 @@ function CreateBackupPanel({ onBackUp, progress, wasShared }) {
         <ProgressBar label="Writing the backup" fraction={progress} />
       )}
       {/* Neither platform reports a cancelled share, so the app cannot tell whether the file was saved. */}
-      {wasShared && <Notice tone="success" message="Backup made. If you did not save or send it, back up again." />}
+      {wasShared && (
+        <Notice tone="success" isAnnounced message="Backup made. If you did not save or send it, back up again." />
+      )}
     </Panel>
   );
 }

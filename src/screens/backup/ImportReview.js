@@ -14,6 +14,7 @@ import { useProgress } from '../../hooks/backup/useProgress';
 import { useSnapshotQuery } from '../../hooks/queries/useStoreQuery';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { describeOmissions } from '../../services/backup/backupStatus';
 import { importBackup, previewImport } from '../../services/backup/importService';
 import { formatCount } from '../../utils/text';
@@ -73,10 +74,12 @@ function ImportPreview({ backup, summary, onImported, onClose }) {
 }
 
 function ImportResult({ backup, summary, onClose }) {
+  const title = 'Import complete';
+  useAnnouncement(title);
   return (
     <>
       <ScrollBody>
-        <ImportTotalsCard title="Import complete" backup={backup} summary={summary} isImported />
+        <ImportTotalsCard title={title} backup={backup} summary={summary} isImported />
         <BackupFileNotices backup={backup} />
         {summary.gamesToReview.length > 0 && <GamesToReviewPanel gamesToReview={summary.gamesToReview} />}
         <ImportCountsPanel summary={summary} isImported />

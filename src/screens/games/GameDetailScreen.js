@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { LiveGameButtons } from '../../components/live/LiveGameButtons';
 import { GameReportButtons } from '../../components/reports/GameReportButtons';
-import { Button, IconButton } from '../../components/ui/Button';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useGameDetail } from '../../hooks/queries/useGames';
@@ -14,16 +15,16 @@ import { hasShotChart } from '../../models/shots/shots';
 import { toOptions } from '../../utils/collections';
 import { BoxScoreSection } from './detail/BoxScoreSection';
 import { EventsSection } from './detail/EventsSection';
+import { GameActions } from './detail/GameActions';
 import { GameHero } from './detail/GameHero';
 import { LiveScoreNotice } from './detail/LiveScoreNotice';
 import { NotesSection } from './detail/NotesSection';
 import { PeriodScorePanel } from './detail/PeriodScorePanel';
 import { ShotsSection } from './detail/ShotsSection';
-import { useGameActions } from './detail/useGameActions';
 
 const SECTION_OPTIONS = toOptions({ boxScore: 'Box score', events: 'Events', shots: 'Shots', notes: 'Notes' });
 
-function GameDetailBody({ detail, actions }) {
+function GameDetailBody({ detail, onEdit }) {
   const { game } = detail;
   const [section, setSection] = useState('boxScore');
   const { data: sessions = [] } = useGameSessions(game.id);
@@ -34,7 +35,7 @@ function GameDetailBody({ detail, actions }) {
       {game.status === 'draft' ? (
         <Notice
           message="This draft counts nowhere until you save it."
-          action={<Button label="Finish" accessibleName="Finish draft" onPress={actions.openEditor} />}
+          action={<Button label="Finish" accessibleName="Finish draft" onPress={onEdit} />}
         />
       ) : (
         <>
@@ -45,24 +46,22 @@ function GameDetailBody({ detail, actions }) {
       )}
       <PeriodScorePanel detail={detail} />
       <SegmentedTabs label="Game sections" options={sectionOptions} value={section} onChange={setSection} />
-      {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => actions.openEditor('players')} />}
-      {section === 'events' && <EventsSection detail={detail} onEdit={() => actions.openEditor('events')} />}
+      {section === 'boxScore' && <BoxScoreSection detail={detail} onEdit={() => onEdit('players')} />}
+      {section === 'events' && <EventsSection detail={detail} onEdit={() => onEdit('events')} />}
       {section === 'shots' && <ShotsSection game={game} />}
-      {section === 'notes' && <NotesSection detail={detail} onEdit={() => actions.openEditor('notes')} />}
+      {section === 'notes' && <NotesSection detail={detail} onEdit={() => onEdit('notes')} />}
     </ScrollBody>
   );
 }
 
 /** The detail pane on a tablet, and the body of GameDetailScreen on a phone. */
 export function GameDetail({ gameId, onBack }) {
+  const navigation = useNavigation();
   const detailQuery = useGameDetail(gameId);
   const detail = detailQuery.error ? null : detailQuery.data;
-  const actions = useGameActions({ gameId, detail, onDeleted: onBack });
-  const headerButtons = (
-    <>
-      {detail && <IconButton icon="edit" label="Edit" onPress={actions.openEditor} />}
-      {(detail || detailQuery.error) && <IconButton icon="menu" label="Game options" onPress={actions.openMenu} />}
-    </>
+  const openEditor = (section) => navigation.navigate('GameForm', { gameId, section });
+  const headerButtons = (detail || detailQuery.error) && (
+    <GameActions gameId={gameId} isLoaded={Boolean(detail)} onEdit={openEditor} onDeleted={onBack} />
   );
 
   return (
@@ -72,7 +71,7 @@ export function GameDetail({ gameId, onBack }) {
       actions={headerButtons}
     >
       <QueryBoundary query={detailQuery} missingTitle="This game no longer exists">
-        {() => <GameDetailBody detail={detail} actions={actions} />}
+        {() => <GameDetailBody detail={detail} onEdit={openEditor} />}
       </QueryBoundary>
     </ScreenFrame>
   );

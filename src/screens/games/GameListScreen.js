@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { GameListCard } from '../../components/games/GameListCard';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { RecordList } from '../../components/layout/RecordList';
@@ -39,8 +39,8 @@ function GameList({ mode }) {
   // Outside the QueryBoundary: slow or unreadable sessions must not block the list.
   const openSessions = useOpenSessions().data ?? [];
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
-  const matches = listQuery.data && searchGames(listQuery.data.games, listQuery.data.playersById, query);
+
+  const matches = listQuery.data && searchGames(listQuery.data.games, listQuery.data.playersById, searchText);
   const { selectedId, openItem } = useListSelection({ items: matches, routeName: 'GameDetail', paramName: 'gameId' });
   const { title, icon, advice } = MODE_CONTENT[mode];
 

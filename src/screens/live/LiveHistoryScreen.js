@@ -49,8 +49,8 @@ function SessionPanel({ session, title, onOpen, onDiscard }) {
         <Button variant="secondary" icon="timeline" label="Review" onPress={onOpen} />
       ) : (
         <Columns>
-          <Button icon="live" label="Resume" onPress={onOpen} />
           <Button variant="secondary" icon="delete" label="Discard" onPress={onDiscard} />
+          <Button icon="live" label="Resume" onPress={onOpen} />
         </Columns>
       )}
     </Panel>

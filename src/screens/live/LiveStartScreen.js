@@ -6,18 +6,10 @@ import { OpenSessionCard } from '../../components/live/OpenSessionCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { HeroCard } from '../../components/ui/HeroCard';
-import { Typography } from '../../components/ui/Typography';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useLiveChoices } from '../../hooks/live/useLiveQueries';
 
 const MODE_LABELS = { individual: 'One player', coach: 'Whole team' };
-
-function SectionHeading({ children }) {
-  return (
-    <Typography role="heading" aria-level={2} variant="eyebrow" color="muted">
-      {children}
-    </Typography>
-  );
-}
 
 export function LiveStartScreen({ navigation, route }) {
   const { mode } = route.params;

@@ -38,7 +38,9 @@ function PlayerForm({ player, teamId, previousPlayer, onAddAnother }) {
   return (
     <>
       <ScrollBody>
-        {previousPlayer && <Notice tone="success" message={`${formatJerseyAndName(previousPlayer)} was added.`} />}
+        {previousPlayer && (
+          <Notice tone="success" isAnnounced message={`${formatJerseyAndName(previousPlayer)} was added.`} />
+        )}
         <Panel>
           <PlayerFields form={form} autoFocus={hasAutoFocus} />
           {!player && <TeamSelectField {...form.getFieldProps('teamId')} />}

@@ -5,6 +5,7 @@ import { Button } from '../../components/ui/Button';
 import { Drawing } from '../../components/ui/Drawing';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Panel } from '../../components/ui/Panel';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Typography } from '../../components/ui/Typography';
 import { useIsPro } from '../../hooks/pro/useIsPro';
 import { SPACING } from '../../styles/tokens';
@@ -16,9 +17,7 @@ function FeaturePanel({ feature, isPro, onOpen }) {
     <Panel style={styles.feature}>
       <Drawing drawing={feature.thumbnail} style={styles.thumbnail} />
       <View style={styles.texts}>
-        <Typography role="heading" aria-level={2} variant="heading">
-          {feature.title}
-        </Typography>
+        <SectionHeading>{feature.title}</SectionHeading>
         <Typography variant="small" color="muted">
           {isPro ? feature.directions : feature.description}
         </Typography>

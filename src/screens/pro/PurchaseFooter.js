@@ -29,8 +29,8 @@ function StatusNotice({ status, onRetry }) {
   if (!notice) return null;
   const retryButton = notice.canRetry && <Button variant="secondary" label="Retry" onPress={onRetry} />;
   return (
-    <View role="status" aria-live="polite">
-      <Notice tone={notice.tone} message={notice.message} action={retryButton} />
+    <View role="status">
+      <Notice tone={notice.tone} message={notice.message} isAnnounced action={retryButton} />
     </View>
   );
 }

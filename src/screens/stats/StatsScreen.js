@@ -12,7 +12,9 @@ import { DuplicateGamesLink, UnappliedSessionsNotice } from '../../components/st
 import { GameLog, StatSheet } from '../../components/stats/StatsTables';
 import { TrendCharts } from '../../components/stats/TrendCharts';
 import { Button } from '../../components/ui/Button';
+import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { HeroCard } from '../../components/ui/HeroCard';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useStatsOverview } from '../../hooks/queries/useStats';
 import { toOptions } from '../../utils/collections';
@@ -24,15 +26,18 @@ function NoStats() {
   const openGameForm = (mode) => navigation.navigate('GameForm', { mode });
   return (
     <StatsBody>
+      <HeroCard eyebrow="Leaders and trends" title="See your season">
+        <Columns minWidth={180}>
+          <Button label="Log a player’s game" icon="player" onPress={() => openGameForm('individual')} />
+          <Button label="Log a team’s game" icon="coach" variant="hero" onPress={() => openGameForm('coach')} />
+        </Columns>
+      </HeroCard>
       <UnappliedSessionsNotice playerId={null} />
       <EmptyState
         icon="stats"
         title="No stats yet"
         message="Save a game with a score or stats, and its leaders, stat sheet and charts appear here."
-      >
-        <Button label="Log a player’s game" icon="player" onPress={() => openGameForm('individual')} />
-        <Button label="Log a team’s game" icon="coach" variant="secondary" onPress={() => openGameForm('coach')} />
-      </EmptyState>
+      />
     </StatsBody>
   );
 }

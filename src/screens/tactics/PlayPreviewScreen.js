@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { MeasuredArea } from '../../components/layout/MeasuredArea';
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFooter, ScreenFrame } from '../../components/layout/ScreenFrame';
 import { AnimatedBoard } from '../../components/tactics/AnimatedBoard';
 import { fitBoardWidth } from '../../components/tactics/boardLayout';
-import { MeasuredArea } from '../../components/tactics/MeasuredArea';
 import { Button, IconButton } from '../../components/ui/Button';
+import { LiveRegion } from '../../components/ui/LiveRegion';
 import { Panel } from '../../components/ui/Panel';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Typography } from '../../components/ui/Typography';
@@ -25,11 +26,14 @@ const TOGGLE_BUTTONS = {
 };
 
 function NotePanel({ step, stepCount, style }) {
+  const noteText = step.note || 'No note for this step.';
   return (
     <Panel style={[styles.notePanel, style]}>
       <ProgressBar label={`Step ${step.order + 1} of ${stepCount}`} fraction={(step.order + 1) / stepCount} />
-      <ScrollView aria-live="polite" tabIndex={0} alwaysBounceVertical={false}>
-        <Typography color={step.note ? 'text' : 'muted'}>{step.note || 'No note for this step.'}</Typography>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+        <LiveRegion text={noteText}>
+          <Typography color={step.note ? 'text' : 'muted'}>{noteText}</Typography>
+        </LiveRegion>
       </ScrollView>
     </Panel>
   );

@@ -51,7 +51,7 @@ function ScoreboardButtons({ liveGame: { session, undoTarget, playersById }, onO
 function SinglePlayerDial({ liveGame, children }) {
   const runCommand = useSessionCommand(liveGame.session.id);
   return (
-    <Dial>
+    <Dial title="Live Scoring">
       {children}
       <ActionDialButtons
         liveGame={liveGame}
@@ -82,7 +82,7 @@ function MultiPlayerDial({ liveGame: { session, players, goalkeeperId }, onOpenP
 
   return (
     <ScrollView ref={scrollViewRef} persistentScrollbar>
-      <Dial>
+      <Dial title="Live Scoring">
         {children}
         {saveSlot && (
           <DialButton

@@ -18,7 +18,7 @@ export function PlayerDialScreen({ navigation, route }) {
   function renderDial(liveGame) {
     const player = liveGame.playersById[route.params.playerId];
     return (
-      <Dial>
+      <Dial title={formatPlayerLabel(player)}>
         <DialHub label={`Cancel ${formatPlayerLabel(player)}`} ringColor="edge" onPress={navigation.goBack}>
           <FittedText variant="score" style={styles.jersey}>
             {formatJersey(player)}

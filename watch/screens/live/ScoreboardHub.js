@@ -4,6 +4,7 @@ import { Glyph } from '../../../src/components/ui/Glyph';
 import { useDialogs } from '../../../src/context/DialogContext';
 import { useDevice } from '../../../src/context/ServiceContext';
 import { useElapsedSec } from '../../../src/hooks/live/useElapsedSec';
+import { useAnnouncement } from '../../../src/hooks/useScreenReader';
 import { formatScore } from '../../../src/models/game';
 import { formatGameTime } from '../../../src/models/gameFormat';
 import { getPrompt } from '../../../src/models/live/gamePhase';
@@ -57,6 +58,8 @@ export function ScoreboardHub({ liveGame }) {
   const prompt = getPrompt(liveGame);
   const action = useHubAction(liveGame, prompt);
   usePromptHaptics(prompt?.step);
+  useAnnouncement(`Score ${formatScore(score)}`);
+  useAnnouncement(prompt?.message);
 
   const isRunning = session.state === 'running';
   const clockText = formatGameTime(session, { period: session.currentPeriod, clockSec: elapsedSec });

@@ -3,7 +3,7 @@ const GOALKEEPERS = { G: [30, 99.4], theirG: [30, 10.6] };
 export const WOMENS_TRANSITION_TEMPLATES = [
   {
     id: 'womens-draw',
-    name: 'Draw set-up',
+    name: 'Draw setup',
     summary: 'Draw control into a break',
     fieldType: 'womensFull',
     players: {

@@ -1,22 +1,18 @@
 import { Button } from '../../../components/ui/Button';
+import { ColumnKeyButton } from '../../../components/ui/ColumnKeyButton';
 import { DataTable } from '../../../components/ui/DataTable';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
-import { Typography } from '../../../components/ui/Typography';
 import { buildBoxScore } from '../../../models/boxScore';
 import { hasPartialShutout } from '../../../models/game';
 import { formatPlayerLabel } from '../../../models/player';
-import { joinParts } from '../../../utils/text';
 import { PlayerLinePanel } from './PlayerLinePanel';
 
 function TablePanel({ title, table }) {
   return (
-    <Panel title={title}>
+    <Panel title={title} isCompact action={<ColumnKeyButton tableLabel={title} columns={table.columns} />}>
       <DataTable label={title} rowHeading="Player" {...table} />
-      <Typography variant="caption" color="muted">
-        {joinParts(...table.columns.map((column) => `${column.abbreviation}:\u00a0${column.label}`))}
-      </Typography>
     </Panel>
   );
 }

@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { PlayerAvatar } from '../../../components/players/PlayerAvatar';
 import { Badge } from '../../../components/ui/Badge';
 import { Panel } from '../../../components/ui/Panel';
 import { Typography } from '../../../components/ui/Typography';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { GOALKEEPER_COLUMNS, hasFieldCounters, listFieldColumns } from '../../../models/boxScore';
 import { computeTotals } from '../../../models/figures';
 import { formatFullName, formatJerseyAndPosition } from '../../../models/player';
@@ -10,11 +11,9 @@ import { hasGoalkeeperCounters } from '../../../models/statLine';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { SPACING } from '../../../styles/tokens';
 
-const LARGE_FONT_SCALE = 1.25;
-
 function FigureGrid({ title, figures, totals }) {
   const styles = useStyles();
-  const width = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '50%' : '33.3%';
+  const width = useIsLargeText() ? '50%' : '33.3%';
   return (
     <View style={styles.section}>
       <Typography role="heading" aria-level={2} variant="eyebrow" color="muted">

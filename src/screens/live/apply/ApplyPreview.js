@@ -22,7 +22,7 @@ function AbsencePanel({ lines, playersById, onToggle }) {
   return (
     <Panel
       title="Did not play"
-      subtitle="These players have no stats. Tick those who did not play, so that it is not counted as a game for them."
+      subtitle="These players have no stats. Check those who did not play, so that it is not counted as a game for them."
     >
       <View>
         {lines.map(({ playerId, result }) => (

@@ -1,22 +1,19 @@
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { Typography } from '../../../components/ui/Typography';
 import { formatPlayerLabel } from '../../../models/player';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../../styles/tokens';
+import { FollowUpMessage } from './FollowUpMessage';
 
 export function AssistPrompt({ scorer, onCancel, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.prompt, style]}>
-      <View role="alert" style={styles.texts}>
-        <Typography variant="small" color="success" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          Goal recorded for {formatPlayerLabel(scorer)}
-        </Typography>
-        <Typography variant="bodyBold" color="success" maxFontSizeMultiplier={1.15}>
-          Tap the player who assisted
-        </Typography>
-      </View>
+      <FollowUpMessage
+        confirmation={`Goal recorded for ${formatPlayerLabel(scorer)}`}
+        instruction="Tap the player who assisted"
+        style={styles.texts}
+      />
       <Button variant="secondary" label="Cancel" onPress={onCancel} />
     </View>
   );

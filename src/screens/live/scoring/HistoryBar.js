@@ -18,12 +18,16 @@ export function HistoryBar({ undoText, redoText, onUndo, onRedo, onOpenTimeline 
         onPress={onUndo}
       >
         <Glyph name="undo" />
-        <Typography variant="bodyBold" maxFontSizeMultiplier={1.15}>
-          Undo
-        </Typography>
-        <Typography variant="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.15} style={styles.undo}>
-          {undoText}
-        </Typography>
+        <View style={styles.undo}>
+          <Typography variant="bodyBold" maxFontSizeMultiplier={1.15}>
+            Undo
+          </Typography>
+          {Boolean(undoText) && (
+            <Typography variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {undoText}
+            </Typography>
+          )}
+        </View>
       </Touchable>
       <IconButton
         isOutlined

@@ -1,11 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/Button';
 import { Glyph } from '../../../components/ui/Glyph';
 import { HeroSurface } from '../../../components/ui/HeroCard';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
+import { FONT_FAMILY } from '../../../config/fontFamilies';
 import { useElapsedSec } from '../../../hooks/live/useElapsedSec';
+import { useLiveRegion } from '../../../hooks/useScreenReader';
 import { formatPeriod, formatTimeLeft } from '../../../models/gameFormat';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../../styles/tokens';
@@ -14,10 +15,7 @@ function SideScore({ name, goals }) {
   const styles = useStyles();
   const label = `${name} score: ${goals}`;
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useLiveRegion(label);
 
   return (
     <View accessible role="status" aria-live="polite" aria-label={label} style={styles.side}>
@@ -101,7 +99,7 @@ export function Scoreboard({
 const useStyles = createThemedStyles((palette) => ({
   board: { flexDirection: 'row', alignItems: 'center', height: 68 },
   side: { flex: 1, paddingHorizontal: 2 },
-  name: { letterSpacing: 0.3 },
+  name: { fontFamily: FONT_FAMILY.numeric, fontSize: 13, letterSpacing: 0.3 },
   score: { lineHeight: 46 },
   clock: {
     width: 118,

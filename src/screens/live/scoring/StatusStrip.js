@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PadButton } from '../../../components/live/PadButton';
 import { Typography } from '../../../components/ui/Typography';
 import { useDevice } from '../../../context/ServiceContext';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
 
@@ -21,6 +22,7 @@ export function StatusStrip({ step = 'apply', message, onStep, children }) {
   const styles = useStyles();
   const { haptics } = useDevice();
 
+  useAnnouncement(message);
   useEffect(() => {
     if (message) haptics.playWarning();
   }, [haptics, message]);

@@ -6,6 +6,7 @@ import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
 import { TimelineList } from '../../../components/live/TimelineList';
 import { Button } from '../../../components/ui/Button';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../../styles/tokens';
 import { SessionTabs } from './SessionTabs';
@@ -57,10 +58,13 @@ function DrawerContent({ liveState, participants, onPressAction, onClose }) {
 export function TimelineDrawer({ onClose, ...contentProps }) {
   const styles = useStyles();
   useHardwareBack(true, onClose);
+  useAnnouncement('Timeline opened');
   return (
     <GestureHandlerRootView
       role="region"
       aria-label="Timeline drawer"
+      collapsable={false}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
