@@ -86,6 +86,21 @@ export const HELP_TOPICS = [
       ['If the app closes', 'Every tap is saved as you make it. Open Creasebook and tap Resume.'],
     ],
   },
+  {
+    title: 'Shot locations',
+    icon: 'shotChart',
+    entries: [
+      ['Turning it on', 'Switch on Track shot locations in live setup, or in the game menu once play has started.'],
+      [
+        'Marking a shot',
+        'After each goal, shot or save, tap where it came from, or Skip. The stat counts either way. To add or move a location before you apply, tap the event in the Timeline.',
+      ],
+      [
+        'Seeing the chart',
+        'After you apply the game, its page has a Shots tab. With Pro, Stats has a chart of the whole season under Charts.',
+      ],
+    ],
+  },
   { title: 'What each stat means', icon: 'stats', entries: Object.entries(STAT_MEANINGS).map(describeStat) },
   {
     title: 'Plays and packets',
@@ -125,6 +140,18 @@ export const HELP_TOPICS = [
         'The watch',
         'The watch app keeps its own scorebook. It does not sync with the phone and is not in the phone’s backups.',
       ],
+    ],
+  },
+  {
+    title: 'Creasebook Pro',
+    icon: 'pro',
+    entries: [
+      [
+        'What it adds',
+        'A recruiting sheet for a player, a season book as one PDF, and shot charts across a season. Everything else is free.',
+      ],
+      ['Buying it', 'Open More, then Pro. You pay once, through your app store, and it then works offline.'],
+      ['On another device', 'Sign in to the same store account, open the Pro screen and tap Restore.'],
     ],
   },
 ];
