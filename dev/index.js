@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { createServiceContext } from '../src/services/createServiceContext';
 import { createPreviewDevice } from './createPreviewDevice';
+import { simulateFontScale } from './simulateFontScale';
 
 const searchParams = new URLSearchParams(window.location.search);
 
@@ -34,5 +35,6 @@ function startWatch() {
   );
 }
 
+if (searchParams.has('fontScale')) simulateFontScale(Number(searchParams.get('fontScale')));
 if (searchParams.has('watch')) startWatch();
 else startPhone();
