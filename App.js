@@ -1,4 +1,4 @@
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DIALOG_COMPONENTS } from './src/components/dialogs/dialogComponents';
 import { FontLoader } from './src/components/layout/FontLoader';
 import { ProStatusSync } from './src/components/pro/ProStatusSync';
@@ -9,7 +9,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 
 export function App({ device }) {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServiceProvider device={device}>
         <PaletteProvider>
           <FontLoader>

@@ -91,7 +91,12 @@ module.exports = [
   { ...react.configs.flat.recommended, settings: { react: { version: 'detect' } } },
   react.configs.flat['jsx-runtime'],
   { rules: { 'react/prop-types': 'off' } },
-  { ...reactHooks.configs.flat.recommended, files: ['App.js', '{src,watch,dev,test/native}/**/*.js'] },
+  {
+    ...reactHooks.configs.flat.recommended,
+    files: ['App.js', '{src,watch,dev,test/native}/**/*.js'],
+    // `todo` reports code that React Compiler would silently leave unmemoised.
+    rules: { ...reactHooks.configs.flat.recommended.rules, 'react-hooks/todo': 'error' },
+  },
   {
     files: SHIPPED_FILES,
     ignores: NODE_FILES,

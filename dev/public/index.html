@@ -24,6 +24,7 @@
       #root [style*='display: none']:has(> [aria-hidden='true']) {
         display: flex !important;
         visibility: hidden;
+        content-visibility: hidden;
       }
       .watch-page {
         flex: 1;

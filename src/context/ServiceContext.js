@@ -7,8 +7,17 @@ import { scheduleIdleFolds } from '../services/store/scheduleIdleFolds';
 
 const ServiceContext = createContext(null);
 
+const FIRST_SCREEN_COLLECTIONS = ['games', 'players', 'teams'];
+
+function startServices(device) {
+  const context = createServiceContext(device);
+  // These load while the fonts do. A failure is reported by the screen that reads the collection.
+  context.store.readCollections(FIRST_SCREEN_COLLECTIONS).catch(() => {});
+  return context;
+}
+
 export function ServiceProvider({ device, children }) {
-  const [context] = useState(() => createServiceContext(device));
+  const [context] = useState(() => startServices(device));
   const [client] = useState(createQueryClient);
 
   useEffect(

@@ -1,10 +1,6 @@
 import { createLiveDriver } from '../support/liveDriver';
 
-const omitZeros = (counters = {}) => Object.fromEntries(Object.entries(counters).filter(([, value]) => value > 0));
-
-async function getCounters(live, lineKey) {
-  return omitZeros((await live.getLiveState()).countersByLine[lineKey]);
-}
+const getCounters = async (live, lineKey) => (await live.getLiveState()).countersByLine[lineKey];
 
 describe('counters', () => {
   test.each([

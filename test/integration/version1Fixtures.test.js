@@ -92,10 +92,12 @@ describe.each([
 
   test('keeps the session in progress', async () => {
     const [{ session }] = await listOpenSessions(context);
-    expect(await getLiveState(context, session.id)).toMatchObject({
+    const liveState = await getLiveState(context, session.id);
+    expect(liveState.countersByLine.patel).not.toHaveProperty('turnovers');
+    expect(liveState).toMatchObject({
       session: { state: 'paused', elapsedSec: 90, cursor: 7, ourScore: 2 },
       score: { ourScore: 2, theirScore: 0 },
-      countersByLine: { patel: { goals: 1, freePositionGoals: 1, groundBalls: 1, turnovers: 0 } },
+      countersByLine: { patel: { goals: 1, freePositionGoals: 1, groundBalls: 1 } },
     });
   });
 

@@ -41,13 +41,10 @@ export function useScoringPad(liveState, participants) {
     return choice;
   }
 
-  async function pressButton(buttonKey, playerId = null, visibleKeys = []) {
+  async function runButton(buttonKey, playerId) {
     if (buttonKey === 'freePosition') {
       device.haptics.playImpact();
       updatePadState({ isFreePosition: !getPadState().isFreePosition });
-    } else if (buttonKey === 'more') {
-      const chosenKey = await askButtonKey(playerId, visibleKeys);
-      if (chosenKey) await pressButton(chosenKey, playerId);
     } else if (isInfraction(PAD_BUTTONS[buttonKey])) {
       const fields = await askInfraction(buttonKey, playerId);
       if (fields) recordButton(buttonKey, playerId, fields);
@@ -56,6 +53,11 @@ export function useScoringPad(liveState, participants) {
     } else {
       recordButton(buttonKey, playerId);
     }
+  }
+
+  async function pressButton(buttonKey, playerId = null, visibleKeys = []) {
+    const chosenKey = buttonKey === 'more' ? await askButtonKey(playerId, visibleKeys) : buttonKey;
+    if (chosenKey) await runButton(chosenKey, playerId);
   }
 
   function pressSelected(buttonKey, visibleKeys) {

@@ -1,7 +1,7 @@
 import { joinParts } from '../../utils/text';
 import { formatDuration } from '../gameFormat';
 import { formatJersey, formatPlayerLabel, getShortName } from '../player';
-import { STATS_BY_KEY, ZERO_COUNTERS } from '../stats';
+import { STATS_BY_KEY } from '../stats';
 import { getActionSide, LIVE_ACTIONS } from './liveActionTypes';
 
 const SUMMARY_STAT_KEYS = {
@@ -43,6 +43,6 @@ export function describeActionBriefly(action, playersById) {
 }
 
 /** "2 G · 1 A · 5 Sh · 3 GB". `role` is field, goalkeeper or team. */
-export function summarizeCounters(role, counters = ZERO_COUNTERS) {
-  return joinParts(...SUMMARY_STAT_KEYS[role].map((key) => `${counters[key]} ${STATS_BY_KEY[key].abbreviation}`));
+export function summarizeCounters(role, counters = {}) {
+  return joinParts(...SUMMARY_STAT_KEYS[role].map((key) => `${counters[key] ?? 0} ${STATS_BY_KEY[key].abbreviation}`));
 }

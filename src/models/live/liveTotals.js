@@ -1,6 +1,5 @@
 import { getGameTimeSec } from '../gameFormat';
 import { getLineKey } from '../statLine';
-import { ZERO_COUNTERS } from '../stats';
 import { LIVE_ACTIONS } from './liveActionTypes';
 
 // `activeActions` is always the result of listActiveActions.
@@ -29,13 +28,14 @@ export function resolveGoalkeepers(session, activeActions) {
   });
 }
 
-/** Returns `{ [lineKey]: counters }`, without time in goal. Lines with no counted action are absent. */
+/** Returns `{ [lineKey]: counters }`, without time in goal. Zero counters and empty lines are absent. */
 export function computeLiveCounters(session, activeActions) {
   const countersByLine = {};
   function incrementCounters(playerId, keys) {
+    const lineKey = getLineKey(playerId);
     for (const key of keys) {
-      countersByLine[getLineKey(playerId)] ??= { ...ZERO_COUNTERS };
-      countersByLine[getLineKey(playerId)][key] += 1;
+      countersByLine[lineKey] ??= {};
+      countersByLine[lineKey][key] = (countersByLine[lineKey][key] ?? 0) + 1;
     }
   }
 

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PadButton } from '../../../components/live/PadButton';
-import { Typography } from '../../../components/ui/Typography';
 import { PAD_BUTTONS } from '../../../models/live/actionPads';
 import { SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
 
@@ -45,26 +44,6 @@ export function ActionPad({ rows, disabledKeys = [], isFreePosition, textVariant
   ));
 }
 
-/** The line above a pad: whose it is, and their running totals or the pending free position. */
-export function PadHeading({ title, summary, isFreePosition }) {
-  return (
-    <View style={styles.heading}>
-      <Typography variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.title}>
-        {title}
-      </Typography>
-      <Typography
-        variant={isFreePosition ? 'smallBold' : 'small'}
-        color={isFreePosition ? 'warning' : 'muted'}
-        maxFontSizeMultiplier={1.15}
-      >
-        {isFreePosition ? 'Next shot: free position' : summary}
-      </Typography>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', minHeight: TOUCH_TARGET_DP, gap: SPACING.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', height: 24, gap: SPACING.sm, paddingHorizontal: SPACING.xs },
-  title: { flex: 1 },
 });

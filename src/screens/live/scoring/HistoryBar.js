@@ -3,39 +3,44 @@ import { IconButton } from '../../../components/ui/Button';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
+import { describeActionBriefly } from '../../../models/live/actionText';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
+import { useCurrentLiveState } from './LiveStateContext';
 
-/** `undoText` and `redoText` name the affected action, and are null when there is none. */
-export function HistoryBar({ undoText, redoText, onUndo, onRedo, onOpenTimeline }) {
+function UndoButton({ playersById, onPress }) {
   const styles = useStyles();
+  const { undoTarget } = useCurrentLiveState();
+  const targetText = undoTarget && describeActionBriefly(undoTarget, playersById);
+  return (
+    <Touchable
+      label={targetText ? `Undo ${targetText}` : 'Undo'}
+      disabled={!targetText}
+      style={[styles.button, styles.undo]}
+      onPress={onPress}
+    >
+      <Glyph name="undo" />
+      <View style={styles.undo}>
+        <Typography variant="bodyBold" maxFontSizeMultiplier={1.15}>
+          Undo
+        </Typography>
+        {Boolean(targetText) && (
+          <Typography variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {targetText}
+          </Typography>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function HistoryBar({ playersById, redoTarget, onUndo, onRedo, onOpenTimeline }) {
+  const styles = useStyles();
+  const redoLabel = redoTarget ? `Redo ${describeActionBriefly(redoTarget, playersById)}` : 'Redo';
   return (
     <View style={styles.bar}>
-      <Touchable
-        label={undoText ? `Undo ${undoText}` : 'Undo'}
-        disabled={!undoText}
-        style={[styles.button, styles.undo]}
-        onPress={onUndo}
-      >
-        <Glyph name="undo" />
-        <View style={styles.undo}>
-          <Typography variant="bodyBold" maxFontSizeMultiplier={1.15}>
-            Undo
-          </Typography>
-          {Boolean(undoText) && (
-            <Typography variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {undoText}
-            </Typography>
-          )}
-        </View>
-      </Touchable>
-      <IconButton
-        isOutlined
-        icon="redo"
-        label={redoText ? `Redo ${redoText}` : 'Redo'}
-        disabled={!redoText}
-        onPress={onRedo}
-      />
+      <UndoButton playersById={playersById} onPress={onUndo} />
+      <IconButton isOutlined icon="redo" label={redoLabel} disabled={!redoTarget} onPress={onRedo} />
       {onOpenTimeline && (
         <Touchable label="Timeline" style={styles.button} onPress={onOpenTimeline}>
           <Glyph name="timeline" size={20} />

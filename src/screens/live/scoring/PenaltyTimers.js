@@ -11,6 +11,7 @@ import { formatFullName, formatJersey } from '../../../models/player';
 import { recordAction } from '../../../services/live/liveActionService';
 import { SPACING } from '../../../styles/tokens';
 import { getInitials } from '../../../utils/text';
+import { useCurrentLiveState } from './LiveStateContext';
 
 const MAX_LINE_COUNT = 3;
 
@@ -21,7 +22,8 @@ function getOffenderLabel({ playerId, side }, playersById) {
 }
 
 /** Counts down the running penalties. Pressing it offers an early release. */
-export function PenaltyTimers({ session, penaltySchedule, playersById }) {
+export function PenaltyTimers({ playersById }) {
+  const { session, penaltySchedule } = useCurrentLiveState();
   const { showMenu } = useDialogs();
   const runCommand = useSessionCommand(session.id);
   const penalties = listRunningPenalties(session, penaltySchedule, useElapsedSec(session));

@@ -2,12 +2,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { JerseyGrid } from '../../../components/live/JerseyGrid';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { getPadRows } from '../../../models/live/actionPads';
-import { summarizeCounters } from '../../../models/live/actionText';
 import { formatPlayerLabel } from '../../../models/player';
 import { SPACING } from '../../../styles/tokens';
 import { splitIntoChunks } from '../../../utils/collections';
-import { ActionPad, PadHeading } from './ActionPad';
+import { ActionPad } from './ActionPad';
 import { AssistPrompt } from './AssistPrompt';
+import { PadHeading } from './PadHeading';
 
 export const MAX_PLAYER_PAD_COUNT = 3;
 
@@ -44,8 +44,8 @@ function PlayerPad({ playerId, role, discipline, size, isInGoal, isFreePosition,
 }
 
 /** For up to three players: each has a pad, so a stat is one tap. */
-export function PlayerPadsLayout({ liveState, participants: { players, playersById }, padState, padHandlers }) {
-  const { session, countersByLine, goalkeeperId } = liveState;
+export function PlayerPadsLayout({ roles, discipline, goalkeeperId, participants, padState, padHandlers }) {
+  const { players, playersById } = participants;
   const { isFreePosition, followUp } = padState;
   const padSize = getPadSize(players.length, useWindowDimensions().height);
 
@@ -63,13 +63,14 @@ export function PlayerPadsLayout({ liveState, participants: { players, playersBy
     <View key={player.id} role="group" aria-label={formatPlayerLabel(player)} style={styles.pad}>
       <PadHeading
         title={formatPlayerLabel(player)}
-        summary={summarizeCounters(session.roles[player.id], countersByLine[player.id])}
+        lineKey={player.id}
+        role={roles[player.id]}
         isFreePosition={isFreePosition}
       />
       <PlayerPad
         playerId={player.id}
-        role={session.roles[player.id]}
-        discipline={session.discipline}
+        role={roles[player.id]}
+        discipline={discipline}
         size={padSize}
         isInGoal={player.id === goalkeeperId}
         isFreePosition={isFreePosition}

@@ -2,15 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { JerseyGrid } from '../../../components/live/JerseyGrid';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { getPadRows } from '../../../models/live/actionPads';
-import { summarizeCounters } from '../../../models/live/actionText';
 import { formatPlayerLabel } from '../../../models/player';
 import { TEAM_LINE_KEY } from '../../../models/statLine';
 import { SPACING } from '../../../styles/tokens';
-import { ActionPad, PadHeading } from './ActionPad';
+import { ActionPad } from './ActionPad';
 import { AssistPrompt } from './AssistPrompt';
+import { PAD_HEADING_HEIGHT_DP, PadHeading } from './PadHeading';
 
 const PAD_ROW_HEIGHT_DP = 52;
-const HEADING_HEIGHT_DP = 24;
 
 function getColumnCount(playerCount) {
   if (playerCount <= 9) return 3;
@@ -33,10 +32,10 @@ function DockPad({ role, discipline, hasSelection, isInGoal, isFreePosition, onP
 }
 
 /** For more than three players: compact cards, with the selected card's buttons docked below. */
-export function RosterLayout({ liveState, participants: { players, playersById }, padState, padHandlers }) {
-  const { session, countersByLine, goalkeeperId } = liveState;
+export function RosterLayout({ roles, discipline, goalkeeperId, participants, padState, padHandlers }) {
+  const { players, playersById } = participants;
   const { selectedKey, isFreePosition, followUp } = padState;
-  const role = selectedKey === TEAM_LINE_KEY ? 'team' : (session.roles[selectedKey] ?? 'field');
+  const role = selectedKey === TEAM_LINE_KEY ? 'team' : (roles[selectedKey] ?? 'field');
 
   return (
     <>
@@ -52,12 +51,13 @@ export function RosterLayout({ liveState, participants: { players, playersById }
       <View style={styles.dock}>
         <PadHeading
           title={selectedKey ? formatPlayerLabel(playersById[selectedKey]) : 'Tap a player, then a stat'}
-          summary={selectedKey && summarizeCounters(role, countersByLine[selectedKey])}
+          lineKey={selectedKey}
+          role={role}
           isFreePosition={isFreePosition}
         />
         <DockPad
           role={role}
-          discipline={session.discipline}
+          discipline={discipline}
           hasSelection={selectedKey !== null}
           isInGoal={selectedKey === goalkeeperId}
           isFreePosition={isFreePosition}
@@ -77,13 +77,13 @@ export function RosterLayout({ liveState, participants: { players, playersById }
 
 const styles = StyleSheet.create({
   cards: { flexGrow: 1 },
-  dock: { height: HEADING_HEIGHT_DP + 3 * (PAD_ROW_HEIGHT_DP + SPACING.xs), gap: SPACING.xs },
+  dock: { height: PAD_HEADING_HEIGHT_DP + 3 * (PAD_ROW_HEIGHT_DP + SPACING.xs), gap: SPACING.xs },
   // Covers the heading and the goal buttons, so that a double tap cannot record the goal twice.
   assistPrompt: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
-    height: HEADING_HEIGHT_DP + PAD_ROW_HEIGHT_DP + SPACING.xs,
+    height: PAD_HEADING_HEIGHT_DP + PAD_ROW_HEIGHT_DP + SPACING.xs,
   },
 });

@@ -10,6 +10,7 @@ import { useLiveRegion } from '../../../hooks/useScreenReader';
 import { formatPeriod, formatTimeLeft } from '../../../models/gameFormat';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../../styles/tokens';
+import { useCurrentLiveState } from './LiveStateContext';
 
 function SideScore({ name, goals }) {
   const styles = useStyles();
@@ -60,7 +61,8 @@ function ClockFace({ period, timeLeft, isRunning, onPress, onLongPress }) {
   );
 }
 
-function GameClock({ session, onPress, onLongPress }) {
+function GameClock({ onPress, onLongPress }) {
+  const { session } = useCurrentLiveState();
   const timeLeft = formatTimeLeft(session, session.currentPeriod, useElapsedSec(session));
   const period = formatPeriod(session, session.currentPeriod);
   return (
@@ -75,8 +77,8 @@ function GameClock({ session, onPress, onLongPress }) {
 }
 
 export function Scoreboard({
-  session,
-  score,
+  ourScore,
+  theirScore,
   teamLabel,
   opponentLabel,
   onBack,
@@ -88,9 +90,9 @@ export function Scoreboard({
   return (
     <HeroSurface style={styles.board}>
       <IconButton icon="back" label="Back" color="onHero" onPress={onBack} />
-      <SideScore name={teamLabel} goals={score.ourScore} />
-      <GameClock session={session} onPress={onToggleClock} onLongPress={onSetClock} />
-      <SideScore name={opponentLabel} goals={score.theirScore} />
+      <SideScore name={teamLabel} goals={ourScore} />
+      <GameClock onPress={onToggleClock} onLongPress={onSetClock} />
+      <SideScore name={opponentLabel} goals={theirScore} />
       <IconButton icon="menu" label="Game menu" color="onHero" onPress={onOpenMenu} />
     </HeroSurface>
   );
