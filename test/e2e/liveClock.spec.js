@@ -3,6 +3,7 @@ import { fillFields, getButton, pressButton, pressDialogButton } from './support
 import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
+  endRegulation,
   getTimelineRows,
   openLiveSession,
   recordStats,
@@ -66,6 +67,14 @@ test('Sideline: an overtime goal offers End game, which stops time at the goal',
   await pressButton(page, 'End game');
   await pressButton(page, 'Apply to match stats');
   await expect(page.getByRole('group', { name: 'Time in goal: 0:00 + 49:40 = 49:40' })).toBeVisible();
+});
+
+test('Sideline: joining with a starting score counts time in goal from the time set', async ({ page }) => {
+  await openLiveSession(page, { setup: { startOur: 5, startTheir: 4 } });
+  await setGameClock(page, 'Q3', '6:00');
+  await endRegulation(page);
+  await pressButton(page, 'Apply to match stats');
+  await expect(page.getByRole('group', { name: 'Time in goal: 0:00 + 18:00 = 18:00' })).toBeVisible();
 });
 
 test('Sideline: a penalty counts down on the game clock, across periods', async ({ page }) => {

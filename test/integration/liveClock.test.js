@@ -138,15 +138,13 @@ describe('with a starting score, time in goal', () => {
 
   test('counts from the time at which the scorer joined', async () => {
     const live = await createLiveDriver({ setup });
-    await live.advancePeriod();
-    await live.setClock({ period: 3, elapsedSec: 360 });
+    await live.setClock({ period: 3, elapsedSec: 360, isSessionStart: true });
     expect(await getFinalMinutes(live)).toBe(18);
   });
 
-  test('keeps its start once an action is recorded', async () => {
+  test('counts a period that was advanced past in full', async () => {
     const live = await createLiveDriver({ setup });
-    await live.recordAction('save');
-    await live.setClock({ period: 3, elapsedSec: 360 });
+    await live.advancePeriod();
     expect(await getFinalMinutes(live)).toBe(48);
   });
 });

@@ -5,6 +5,7 @@ import { useDevice } from '../../context/ServiceContext';
 import { formatGameTime, getPeriodLengthSec, isOvertimePeriod } from '../../models/gameFormat';
 import { getElapsedSec, isPeriodOver } from '../../models/live/gameClock';
 import { findDecidingGoal } from '../../models/live/gamePhase';
+import { isJoiningGame } from '../../models/live/liveSession';
 import { advancePeriod, endGame, pauseClock, setClock, startClock } from '../../services/live/liveClockService';
 import { useSessionCommand } from './useSessionCommand';
 
@@ -22,8 +23,10 @@ export function useClockControls(liveState) {
       format: session,
       lastPeriod,
       initialTime: getGameTime(),
+      offersSessionStart: isJoiningGame(session),
     });
-    if (time) runCommand(setClock, { period: time.period, elapsedSec: time.clockSec });
+    if (time)
+      runCommand(setClock, { period: time.period, elapsedSec: time.clockSec, isSessionStart: time.isSessionStart });
   }
 
   function toggleClock() {

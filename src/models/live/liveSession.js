@@ -32,3 +32,11 @@ export function createLiveSession({ id, gameId, createdAt, setup, roles, startPe
 /** "Q3", or "Final" once the game has ended. */
 export const formatSessionStage = (session) =>
   session.state === 'ended' ? 'Final' : formatPeriod(session, session.currentPeriod);
+
+/** Whether the session has a starting score, but no action and no time on its clock yet. */
+export const isJoiningGame = (session) =>
+  session.startOur + session.startTheir > 0 &&
+  session.cursor === 0 &&
+  session.state !== 'running' &&
+  session.currentPeriod === 1 &&
+  session.elapsedSec === 0;

@@ -14,27 +14,8 @@ import { requireWritableSession, validateGameTime } from './sessionLookup';
 function patchClock({ store, device }, sessionId, getFields) {
   const nowMs = device.getTime();
   return store.runTransaction(['liveSessions'], ({ liveSessions }) => {
-    liveSessions.patchRecord(
-      sessionId,
-      getFields(requireWritableSession(liveSessions, sessionId), nowMs, liveSessions),
-    );
+    liveSessions.patchRecord(sessionId, getFields(requireWritableSession(liveSessions, sessionId), nowMs));
   });
-}
-
-/** Whether `session` joins a game that is under way, and has neither an action nor any time on its clock yet. */
-const isJoiningGame = (liveSessions, session) =>
-  session.startOur + session.startTheir > 0 &&
-  session.cursor === 0 &&
-  session.currentPeriod === session.startPeriod &&
-  session.elapsedSec === session.startElapsedSec &&
-  session.state !== 'running' &&
-  liveSessions.listBy('gameId', session.gameId).length === 1;
-
-/** A joining session starts at `time`, so that its goalkeeper gets no time from before the scorer arrived. */
-function getMoveFields(liveSessions, session, { nowMs, ...time }) {
-  const fields = getSetTimeFields(session, nowMs, time);
-  if (!isJoiningGame(liveSessions, session)) return fields;
-  return { ...fields, startPeriod: time.period, startElapsedSec: time.elapsedSec };
 }
 
 export const startClock = (context, sessionId) => patchClock(context, sessionId, getStartFields);
@@ -50,10 +31,12 @@ export function syncClock({ store, device }, sessionId) {
   });
 }
 
-export function setClock(context, sessionId, { period, elapsedSec }) {
-  return patchClock(context, sessionId, (session, nowMs, liveSessions) => {
+/** With `isSessionStart`, time in goal counts from this time, for a scorer who joins a game that is under way. */
+export function setClock(context, sessionId, { period, elapsedSec, isSessionStart = false }) {
+  return patchClock(context, sessionId, (session, nowMs) => {
     validateGameTime(session, period, elapsedSec);
-    return getMoveFields(liveSessions, session, { nowMs, period, elapsedSec });
+    const fields = getSetTimeFields(session, nowMs, { period, elapsedSec });
+    return isSessionStart ? { ...fields, startPeriod: period, startElapsedSec: elapsedSec } : fields;
   });
 }
 
@@ -68,9 +51,9 @@ function buildOvertimeLengths(session, period, lengthMin) {
 
 /** Moves to the start of the next period. `overtimeLengthMin` sets its length if it is overtime. */
 export function advancePeriod(context, sessionId, { overtimeLengthMin } = {}) {
-  return patchClock(context, sessionId, (session, nowMs, liveSessions) => {
+  return patchClock(context, sessionId, (session, nowMs) => {
     const period = session.currentPeriod + 1;
-    const fields = getMoveFields(liveSessions, session, { nowMs, period, elapsedSec: 0 });
+    const fields = getSetTimeFields(session, nowMs, { period, elapsedSec: 0 });
     if (overtimeLengthMin === undefined || !isOvertimePeriod(session, period)) return fields;
     return { ...fields, overtimeLengthsMin: buildOvertimeLengths(session, period, overtimeLengthMin) };
   });
