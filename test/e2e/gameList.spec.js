@@ -9,6 +9,7 @@ import {
   getTextbox,
   getVisibleText,
   openApp,
+  openMoreItem,
   openTab,
   overwriteFile,
   pressButton,
@@ -106,4 +107,22 @@ test('Game detail: a deleted scorer stays in the box score, the events and the e
   await pressButton(page, 'Edit');
   await openTab(page, 'Players');
   await expect(getButton(page, 'Remove #22 Grant')).toBeVisible();
+});
+
+test('Game detail: an individual game shows the player’s penalty time', async ({ page }) => {
+  const events = [
+    { id: 'slash', type: 'infraction', side: 'us', playerId: 'grant', period: 1, clockSec: 30, durationSec: 60 },
+  ];
+  await openApp(page, createGameSeeder({ mode: 'individual', lines: [{ playerId: 'grant' }], events }));
+  await pressButton(page, /^Northgate, /);
+  await expect(getFigure(page, 'Penalty time: 1:00')).toBeVisible();
+});
+
+test('Game list: a draft among a team’s games opens its form', async ({ page }) => {
+  await openApp(page, createGameSeeder({ status: 'draft' }));
+  await openMoreItem(page, 'Teams');
+  await pressButton(page, /^Riverside Hawks/);
+  await openTab(page, 'Games');
+  await pressButton(page, /^Northgate, /);
+  await expect(page.getByRole('heading', { name: 'Draft Game' })).toBeVisible();
 });

@@ -9,7 +9,7 @@ export function ProfileGameCard({ game }) {
     <GameListCard
       game={game}
       session={session}
-      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+      onPress={() => navigation.navigate(game.status === 'draft' ? 'GameForm' : 'GameDetail', { gameId: game.id })}
     />
   );
 }

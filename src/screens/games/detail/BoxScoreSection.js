@@ -18,7 +18,7 @@ function TablePanel({ title, table }) {
 }
 
 export function BoxScoreSection({ detail, onEdit }) {
-  const { game, lines, playersById } = detail;
+  const { game, lines, events, playersById } = detail;
   if (lines.length === 0) {
     return (
       <EmptyState icon="team" title="No players in this game" message="Add players to keep their stats.">
@@ -32,7 +32,7 @@ export function BoxScoreSection({ detail, onEdit }) {
   if (game.mode === 'individual' && lines.length === 1) {
     return (
       <>
-        <PlayerLinePanel line={lines[0]} player={playersById[lines[0].playerId]} />
+        <PlayerLinePanel line={lines[0]} player={playersById[lines[0].playerId]} events={events} />
         {shutoutNotice}
       </>
     );

@@ -4,8 +4,9 @@ import { Badge } from '../../../components/ui/Badge';
 import { Panel } from '../../../components/ui/Panel';
 import { Typography } from '../../../components/ui/Typography';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { GOALKEEPER_COLUMNS, hasFieldCounters, listFieldColumns } from '../../../models/boxScore';
+import { GOALKEEPER_COLUMNS, hasFieldCounters, listFieldColumns, PENALTY_COLUMNS } from '../../../models/boxScore';
 import { computeTotals } from '../../../models/figures';
+import { sumInfractions } from '../../../models/gameEvent';
 import { formatFullName, formatJerseyAndPosition } from '../../../models/player';
 import { hasGoalkeeperCounters } from '../../../models/statLine';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
@@ -42,9 +43,10 @@ function FigureGrid({ title, figures, totals }) {
 }
 
 /** One player's game. The figures of the line's role come first. A draft may have no `player` yet. */
-export function PlayerLinePanel({ line, player }) {
+export function PlayerLinePanel({ line, player, events }) {
   const styles = useStyles();
   const totals = computeTotals([line]);
+  const infractions = sumInfractions(events.filter((event) => event.playerId === line.playerId));
   const fieldGrid = <FigureGrid title="Field" figures={listFieldColumns(totals)} totals={totals} />;
   const goalkeeperGrid = <FigureGrid title="In goal" figures={GOALKEEPER_COLUMNS} totals={totals} />;
   const isGoalkeeper = line.role === 'goalkeeper';
@@ -68,6 +70,7 @@ export function PlayerLinePanel({ line, player }) {
       {isGoalkeeper && goalkeeperGrid}
       {(!isGoalkeeper || hasFieldCounters(line)) && fieldGrid}
       {!isGoalkeeper && hasGoalkeeperCounters(line) && goalkeeperGrid}
+      {infractions.penalties > 0 && <FigureGrid title="Penalties" figures={PENALTY_COLUMNS} totals={infractions} />}
     </Panel>
   );
 }
