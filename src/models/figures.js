@@ -1,4 +1,3 @@
-import { groupBy } from '../utils/collections';
 import { formatDuration } from './gameFormat';
 import { getSecondsInGoal, isShutout, sumCounters } from './statLine';
 import { STATS } from './stats';
@@ -34,12 +33,6 @@ export function computeTotals(lines, keptGameIds = findKeptGameIds(lines)) {
   for (const [key, keys] of Object.entries(OPTIONAL_COUNTERS))
     kept[key] = sumKeptCounters(lines, keptGameIds[key], keys);
   return Object.assign(sumCounters(lines), { shutouts: lines.filter(isShutout).length, kept });
-}
-
-/** Returns a Map from `playerId` (null for the Team line) to that player's totals. */
-export function computeTotalsByPlayer(lines, keptGameIds = findKeptGameIds(lines)) {
-  const groups = [...groupBy(lines, (line) => line.playerId)];
-  return new Map(groups.map(([playerId, playerLines]) => [playerId, computeTotals(playerLines, keptGameIds)]));
 }
 
 // Scaling before the division keeps an exact half exact: (23 / 40) * 100 is 57.49999999999999.

@@ -1,4 +1,4 @@
-export const MAX_IMAGE_SIDE_PX = 1600;
+const MAX_IMAGE_SIDE_PX = 1600;
 
 /** Scales a size down, never up, so that its longer side is at most MAX_IMAGE_SIDE_PX. */
 export function fitImageSize({ width, height }) {

@@ -4,7 +4,7 @@ import { savePlayer } from '../../src/services/playerService';
 import { saveTeam } from '../../src/services/teamService';
 import { seedSeason } from './seasonFactories';
 
-export const LONG_CAREER_SEASON_COUNT = 12;
+const LONG_CAREER_SEASON_COUNT = 12;
 export const LONG_CAREER_AWARD_COUNT = 20;
 
 const LONG_TEXT = 'Westmoreland Memorial Consolidated Regional Academy of the Northern Commonwealth';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computeTotals, computeTotalsByPlayer, FIGURES, formatPercent, formatQuotient } from '../../src/models/figures';
+import { computeTotals, FIGURES, findKeptGameIds, formatPercent, formatQuotient } from '../../src/models/figures';
 import { buildStatLine } from '../support/statLineFactory';
 
 /** Formats the figure `key` over one line per game. */
@@ -69,5 +69,5 @@ describe.each([
 
 test('a teammate’s optional counter marks the whole game as kept', () => {
   const lines = [buildStatLine({ clears: 2 }), buildStatLine({ playerId: 'patel', clearsFailed: 1 })];
-  expect(FIGURES.clearPct.formatValue(computeTotalsByPlayer(lines).get('grant'))).toBe('100%');
+  expect(FIGURES.clearPct.formatValue(computeTotals([lines[0]], findKeptGameIds(lines)))).toBe('100%');
 });

@@ -4,7 +4,7 @@ import { TOUCH_TARGET_DP } from '../../src/styles/tokens';
 import { WATCH_PALETTE } from './watchPalette';
 
 /** The smallest Wear OS display. Every layout is specified at this diameter and scaled up. */
-export const BASE_DIAMETER_DP = 192;
+const BASE_DIAMETER_DP = 192;
 
 export const DiameterContext = createContext(BASE_DIAMETER_DP);
 

@@ -3,8 +3,6 @@ import { useSnapshotQuery, useStoreQuery } from './useStoreQuery';
 
 export const useTeams = () => useStoreQuery('teams', listTeams);
 
-export const useTeamWithRoster = (teamId) => useStoreQuery('teamWithRoster', getTeamWithRoster, teamId);
-
 export const useTeamSnapshot = (teamId) => useSnapshotQuery('teamWithRoster', getTeamWithRoster, teamId);
 
 export const useTeamsWithRosters = () => useStoreQuery('teamsWithRosters', listTeamsWithRosters);

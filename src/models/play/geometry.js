@@ -26,7 +26,7 @@ export function findNearest(candidates, maxDistance, measureDistance) {
   return nearest;
 }
 
-export const interpolatePoint = (from, to, fraction) => [
+const interpolatePoint = (from, to, fraction) => [
   from[0] + (to[0] - from[0]) * fraction,
   from[1] + (to[1] - from[1]) * fraction,
 ];

@@ -4,7 +4,7 @@ import { isEmptyValue, parseJersey, parsePosition } from './rosterValues';
 const MIN_MATCHING_SHARE = 0.6;
 const MAX_USUAL_JERSEY = 99;
 
-const holdsMostly = (values, isMatch) => values.filter(isMatch).length > values.length * MIN_MATCHING_SHARE;
+const hasMajorityMatch = (values, isMatch) => values.filter(isMatch).length > values.length * MIN_MATCHING_SHARE;
 
 const countDistinct = (values) => new Set(values).size;
 
@@ -20,18 +20,19 @@ function listColumns(records) {
 function findJerseyColumn(columns) {
   const isUsualJersey = (value) => parseJersey(value) !== null && Number(parseJersey(value)) <= MAX_USUAL_JERSEY;
   const candidates = columns.filter(
-    ({ values }) => holdsMostly(values, isUsualJersey) && countDistinct(values) >= values.length / 2,
+    ({ values }) => hasMajorityMatch(values, isUsualJersey) && countDistinct(values) >= values.length / 2,
   );
   return candidates.find(({ values }) => values.some((value, index) => Number(value) !== index + 1)) ?? candidates[0];
 }
 
 // A column in which only "M" reads as a position holds genders or sizes.
 const isPositionColumn = ({ values }) =>
-  holdsMostly(values, parsePosition) && values.some((value) => parsePosition(value) && value.toUpperCase() !== 'M');
+  hasMajorityMatch(values, parsePosition) &&
+  values.some((value) => parsePosition(value) && value.toUpperCase() !== 'M');
 
 // A column with one repeated value holds the team or the role.
 const isNameColumn = ({ values }) =>
-  holdsMostly(
+  hasMajorityMatch(
     values,
     (value) => value.length > 1 && isPlausibleName(value) && !parsePosition(splitWords(value).at(-1)),
   ) &&
@@ -50,7 +51,10 @@ export function inferColumns(records) {
   if (!nameColumn) return null;
 
   const otherColumns = { jersey: findJerseyColumn(columns)?.index, position: positionColumn?.index };
-  if (holdsMostly(nameColumn.values, (value) => /[ ,]/.test(value)) || nextNameColumn?.index !== nameColumn.index + 1) {
+  if (
+    hasMajorityMatch(nameColumn.values, (value) => /[ ,]/.test(value)) ||
+    nextNameColumn?.index !== nameColumn.index + 1
+  ) {
     return { ...otherColumns, fullName: nameColumn.index };
   }
   return countSurnames(nameColumn) > countSurnames(nextNameColumn)

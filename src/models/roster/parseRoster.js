@@ -38,7 +38,7 @@ function cleanText(text) {
     .join('\n');
 }
 
-function namesPlayer({ sourceText, fields, hasHeader, isTitle }) {
+function isPlayerEntry({ sourceText, fields, hasHeader, isTitle }) {
   const name = joinFullName(fields);
   if (name === '' || isTitle || SUMMARY_START.test(sourceText)) return false;
   if (hasHeader && (fields.jerseyText !== '' || fields.position !== null)) return true;
@@ -54,7 +54,7 @@ function getSkipReason(candidate, isInStaffSection) {
   const { fields, isStaff } = candidate;
   const isListedAsStaff = fields.jerseyText === '' && (isInStaffSection || mentionsStaff(joinFullName(fields)));
   if (isStaff || isListedAsStaff) return 'staff or family';
-  return namesPlayer(candidate) ? null : 'not read as a player';
+  return isPlayerEntry(candidate) ? null : 'not read as a player';
 }
 
 /** Converts candidates to rows. A heading such as "Attack" or "Coaches" applies to the rows below it. */
@@ -67,7 +67,7 @@ function buildRows(candidates) {
       section = { position: parsePosition(heading), isStaff: STAFF_HEADING.test(heading) };
       return [];
     }
-    if (PLAYERS_HEADING.test(heading) && !namesPlayer(candidate)) section = { position: null, isStaff: false };
+    if (PLAYERS_HEADING.test(heading) && !isPlayerEntry(candidate)) section = { position: null, isStaff: false };
 
     const nameWarnings = isPlausibleName(joinFullName(fields)) ? [] : ['Check this name.'];
     return {

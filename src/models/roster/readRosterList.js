@@ -48,14 +48,14 @@ function splitInlineList(line) {
     .slice(heading.length)
     .split(PLAYER_SEPARATOR)
     .filter((item) => item.trim() !== '');
-  const namesPlayer = ({ firstName, lastName, jerseyText }) =>
+  const isPlayerEntry = ({ firstName, lastName, jerseyText }) =>
     lastName !== '' && (firstName !== '' || jerseyText !== '');
   const hasJersey = (item) => parsePlayerLine(item).jerseyText !== '';
   // Two bare names could be one "Garcia Lopez, Ana Maria".
   const isList = items.length > 2 || (items.length === 2 && (heading !== '' || items.every(hasJersey)));
   if (!isList) return [line];
   const isUniform = items.every(
-    (item) => namesPlayer(parsePlayerLine(item)) && hasJersey(item) === hasJersey(items[0]),
+    (item) => isPlayerEntry(parsePlayerLine(item)) && hasJersey(item) === hasJersey(items[0]),
   );
   return isUniform ? items.map((item) => `${heading} ${item.trim()}`.trim()) : [line];
 }

@@ -23,10 +23,9 @@ const RESULT_COLUMN = {
   formatValue: ({ game, record }) => (game ? formatShortResult(game) : formatWinLossRecord(record)),
 };
 
-export const hasFieldStats = (totals) =>
-  totals.roles.includes('field') || hasFieldCounters(totals) || totals.penalties > 0;
+const hasFieldStats = (totals) => totals.roles.includes('field') || hasFieldCounters(totals) || totals.penalties > 0;
 
-export const hasGoalkeeperStats = (totals) => totals.roles.includes('goalkeeper') || hasGoalkeeperCounters(totals);
+const hasGoalkeeperStats = (totals) => totals.roles.includes('goalkeeper') || hasGoalkeeperCounters(totals);
 
 /** Formats the cells of `rows`. The optional `totalRow` follows them unless it would repeat a single row. */
 export function buildTable(columns, rows, totalRow) {

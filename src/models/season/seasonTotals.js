@@ -6,7 +6,7 @@ import { sumInfractions } from '../gameEvent';
 import { splitEntryByPlayer } from './gameEntries';
 
 /** "3", or "3 (1 full game)" where some were not whole games. */
-export const formatShutouts = ({ shutouts, fullShutouts }) =>
+const formatShutouts = ({ shutouts, fullShutouts }) =>
   shutouts === fullShutouts ? String(shutouts) : `${shutouts} (${formatCount(fullShutouts, 'full game')})`;
 
 export const SEASON_SHUTOUTS_FIGURE = { ...FIGURES.shutouts, formatValue: formatShutouts };

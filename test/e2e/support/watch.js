@@ -53,7 +53,7 @@ function listLayoutViolations(display) {
   ];
 }
 
-export async function expectFitsDisplay(page) {
+async function expectFitsDisplay(page) {
   expect(await page.getByRole('region', { name: 'Watch display' }).evaluate(listLayoutViolations)).toEqual([]);
 }
 
