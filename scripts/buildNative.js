@@ -8,7 +8,7 @@ const PHONE_ONLY_SOURCES = [
   /^(App\.js$|src\/(screens|navigation|drawing)\/)/,
   /^src\/components\/(?!ui\/|layout\/)/,
   /^src\/services\/(reports\/|backup|contact)/,
-  /^src\/device\/(?!(createCoreDevice|files|haptics|wakeLock)\.js$)/,
+  /^src\/device\/(?!(createCoreDevice|files|haptics|screenReader|wakeLock)\.js$)/,
   /node_modules\/expo-(print|sharing|contacts|image-picker|image-manipulator|document-picker)\//,
   /node_modules\/(@react-native-picker\/picker|@react-native-community\/datetimepicker)\//,
   /node_modules\/react-native-(svg|reanimated|gesture-handler)\//,
