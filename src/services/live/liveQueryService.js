@@ -12,13 +12,16 @@ import { parseStoredRecord } from '../../models/validation';
 import { listGames } from '../gameService';
 import { requireRecord, resolvePlayers } from '../recordLookup';
 
-// getLiveState runs after every tap. Records are immutable, so each is validated only the first time it is seen.
-const validatedRecords = new WeakSet();
+// getLiveState runs after every tap, whose input is validated as it is saved. So a session is checked once per load.
+const validatedIdsByCollection = new WeakMap();
 
-function validateOnce(schema, record) {
-  if (validatedRecords.has(record)) return;
-  parseStoredRecord(schema, record);
-  validatedRecords.add(record);
+function validateOnce(liveActions, session, actions) {
+  if (!validatedIdsByCollection.has(liveActions)) validatedIdsByCollection.set(liveActions, new Set());
+  const validatedIds = validatedIdsByCollection.get(liveActions);
+  if (validatedIds.has(session.id)) return;
+  parseStoredRecord(liveSessionSchema, session);
+  for (const action of actions) parseStoredRecord(liveActionSchema, action);
+  validatedIds.add(session.id);
 }
 
 /** Resolves to everything that changes with a tap: the session, its active actions and their totals. */
@@ -26,8 +29,7 @@ export async function getLiveState({ store, device }, sessionId) {
   const { liveSessions, liveActions } = await store.readCollections(['liveSessions', 'liveActions']);
   const stored = requireRecord(liveSessions, sessionId, 'live session');
   const actions = liveActions.listBy('sessionId', sessionId);
-  validateOnce(liveSessionSchema, stored);
-  for (const action of actions) validateOnce(liveActionSchema, action);
+  validateOnce(liveActions, stored, actions);
 
   const nowMs = device.getTime();
   const session = needsClockSync(stored, nowMs) ? { ...stored, ...getSyncFields(stored, nowMs) } : stored;

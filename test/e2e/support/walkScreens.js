@@ -6,7 +6,7 @@ import { WATCH_DIAMETERS_DP } from './watch';
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 const EXPOSED_SELECTOR = ':not([aria-hidden="true"], [aria-hidden="true"] *)';
 
-export const PRESSABLE_SELECTOR = `:is(${CONTROL_ROLES.map((role) => `[role="${role}"]`)})${EXPOSED_SELECTOR}`;
+const PRESSABLE_SELECTOR = `:is(${CONTROL_ROLES.map((role) => `[role="${role}"]`)})${EXPOSED_SELECTOR}`;
 
 /** Runs in the browser. Resolves once nothing is loading and the DOM has not changed for three frames. */
 async function waitForStableDom() {
