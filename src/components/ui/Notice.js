@@ -10,10 +10,10 @@ import { Typography } from './Typography';
 const TONE_ICONS = { neutral: 'about', info: 'about', success: 'check', warning: 'warning', danger: 'warning' };
 
 /** An inline message. `action` is rendered beside it, unless the text is large, and `children` below it. */
-export function Notice({ message, tone = 'info', icon, isAnnounced = tone === 'danger', action, style, children }) {
+export function Notice({ message, tone = 'info', icon, isAnnounced, action, style, children }) {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
-  useAnnouncement(isAnnounced && message);
+  useAnnouncement((isAnnounced ?? tone === 'danger') && message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
