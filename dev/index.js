@@ -6,9 +6,10 @@ import { simulateFontScale } from './simulateFontScale';
 
 const searchParams = new URLSearchParams(window.location.search);
 
-function registerApp(device, element) {
-  // Browser tests seed, inspect and damage files through this reference.
+async function registerApp(device, element) {
+  // Browser tests use these two globals to seed, inspect and damage files.
   window.previewDevice = device;
+  await window.seedPreviewFiles?.(device.files);
   registerRootComponent(() => element);
 }
 

@@ -4,7 +4,10 @@ const INLINE_PREFIX = 'text:';
 const BLOB_PREFIX = 'blob:';
 const MAX_INLINE_LENGTH = 2048;
 
-const decodeBase64 = (base64) => Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+function decodeBase64(base64) {
+  const binaryText = atob(base64);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+}
 
 export function encodeBlobAsBase64(blob) {
   return new Promise((resolve, reject) => {

@@ -3,22 +3,32 @@ import { createTestContext, foldCompletely } from '../../support/testContext';
 export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 export const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
+/** Runs in the browser before each load. `seedId` keeps a reload from writing the files again. */
+function defineSeedHook({ seedId, entries }) {
+  window.seedPreviewFiles = async (files) => {
+    if (localStorage.getItem(seedId)) return;
+    await Promise.all(entries.map(([path, base64]) => files.writeBase64(path, base64)));
+    localStorage.setItem(seedId, 'written');
+  };
+}
+
+async function installSeed(page, seedRecords) {
+  const context = createTestContext({ startTimeMs: await page.evaluate(() => Date.now()) });
+  const result = await seedRecords(context);
+  await foldCompletely(context);
+  const entries = [...context.device.files.contents].map(([path, bytes]) => [path, bytes.toString('base64')]);
+  await page.addInitScript(defineSeedHook, { seedId: context.device.createId(), entries });
+  return result;
+}
+
 /**
  * Opens the preview. If given, `seedRecords(context)` first runs against an in-memory device, whose files are then
  * copied into the browser. Resolves to the result of `seedRecords`.
  */
 export async function openApp(page, seedRecords, { url = '/' } = {}) {
+  const result = seedRecords ? await installSeed(page, seedRecords) : undefined;
   await page.goto(url);
-  if (!seedRecords) return undefined;
-
-  const context = createTestContext({ startTimeMs: await page.evaluate(() => Date.now()) });
-  const result = await seedRecords(context);
-  await foldCompletely(context);
-  const files = [...context.device.files.contents].map(([path, bytes]) => [path, bytes.toString('base64')]);
-  await page.evaluate(async (entries) => {
-    for (const [path, base64] of entries) await window.previewDevice.files.writeBase64(path, base64);
-  }, files);
-  await page.reload();
+  await page.getByRole('button').first().waitFor();
   return result;
 }
 

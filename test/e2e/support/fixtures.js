@@ -9,13 +9,10 @@ export const test = baseTest.extend({
       const errors = [];
       context.on('console', (message) => message.type() === 'error' && errors.push(`Console error: ${message.text()}`));
       context.on('weberror', (webError) => errors.push(`Uncaught exception: ${webError.error().stack}`));
-      await context.route(
-        (url) => !LOCAL_HOSTNAMES.includes(url.hostname),
-        (route) => {
-          errors.push(`Request off localhost: ${route.request().url()}`);
-          return route.abort();
-        },
-      );
+      context.on('request', (request) => {
+        if (!LOCAL_HOSTNAMES.includes(new URL(request.url()).hostname))
+          errors.push(`Request off localhost: ${request.url()}`);
+      });
       await use();
       expect(errors).toEqual([]);
     },
