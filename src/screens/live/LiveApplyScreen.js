@@ -1,7 +1,7 @@
 import { QueryBoundary } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useServiceContext } from '../../context/ServiceContext';
-import { useApplySource, useLiveParticipants } from '../../hooks/live/useLiveQueries';
+import { useApplySource } from '../../hooks/live/useLiveQueries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { LIVE_ROUTES } from '../../navigation/routes/liveRoutes';
 import { applySession } from '../../services/live/liveApplyService';
@@ -22,7 +22,6 @@ export function LiveApplyScreen({ navigation, route }) {
   const { sessionId } = route.params;
   const context = useServiceContext();
   const sourceQuery = useApplySource(sessionId);
-  const participantsQuery = useLiveParticipants(sessionId);
 
   const [confirmApply, isApplying] = useAsyncAction(async (source, choices) => {
     await applySession(context, sessionId, { ...choices, previewedAtMs: source.previewedAtMs });
@@ -35,20 +34,15 @@ export function LiveApplyScreen({ navigation, route }) {
 
   return (
     <ScreenFrame title="Apply to match stats" onBack={navigation.goBack}>
-      <QueryBoundary query={participantsQuery}>
-        {(participants) => (
-          <QueryBoundary query={sourceQuery}>
-            {(source) => (
-              <ApplyPreview
-                key={source.session.state}
-                source={source}
-                participants={participants}
-                isApplying={isApplying}
-                onApply={(choices) => confirmApply(source, choices)}
-                onEndGame={finishGame}
-              />
-            )}
-          </QueryBoundary>
+      <QueryBoundary query={sourceQuery}>
+        {(source) => (
+          <ApplyPreview
+            key={source.session.state}
+            source={source}
+            isApplying={isApplying}
+            onApply={(choices) => confirmApply(source, choices)}
+            onEndGame={finishGame}
+          />
         )}
       </QueryBoundary>
     </ScreenFrame>

@@ -49,14 +49,13 @@ function UnfinishedGameNotice({ session, hasGoalkeeper, onEndGame }) {
   );
 }
 
-export function ApplyPreview({ source, participants: { players }, isApplying, onApply, onEndGame }) {
+export function ApplyPreview({ source, isApplying, onApply, onEndGame }) {
   const { game, session, playersById } = source;
   const [choices, setChoices] = useState({ secondsInGoal: {}, didNotPlayIds: [] });
   const updateChoices = (fields) => setChoices({ ...choices, ...fields });
 
   const plan = buildApplyPlan(source, choices);
-  const orderedIds = [...players.map((player) => player.id), null];
-  const lines = orderedIds.map((playerId) => plan.lines.find((line) => line.playerId === playerId)).filter(Boolean);
+  const lines = sortLinesByJersey(plan.lines, playersById);
   const emptyLines = [...sortLinesByJersey(plan.untrackedLines, playersById), ...lines.filter((line) => line.isEmpty)];
   const invalidLine = lines.find((line) => line.errors.length > 0);
   const hasSavedValues = lines.flatMap(listChangedFigures).some((figure) => figure.hasSavedValue);
