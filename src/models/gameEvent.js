@@ -69,9 +69,11 @@ export function clearInapplicableFields(event) {
   };
 }
 
+export const isOurInfraction = (event) => event.type === 'infraction' && event.side === 'us';
+
 /** Totals our side's infractions among `events`. */
 export function sumInfractions(events) {
-  const infractions = events.filter((event) => event.type === 'infraction' && event.side === 'us');
+  const infractions = events.filter(isOurInfraction);
   return {
     penalties: infractions.length,
     penaltySeconds: infractions.reduce((sum, event) => sum + (event.durationSec ?? 0), 0),

@@ -30,3 +30,6 @@ export function splitIntoChunks(items, chunkSize) {
   const chunkCount = Math.ceil(items.length / chunkSize);
   return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));
 }
+
+/** The distinct truthy `values`, in order of first appearance. */
+export const listDistinct = (values) => [...new Set(values)].filter(Boolean);

@@ -1,5 +1,5 @@
 import { compareGamesNewestFirst, listLockedPlayerIds } from '../../src/models/game';
-import { isApplied } from '../../src/models/live/liveSession';
+import { findOpenSession } from '../../src/models/live/liveSession';
 import { statLineInputSchema } from '../../src/models/schemas/statLineSchema';
 import { getStatLineId, hasAnyCounter } from '../../src/models/statLine';
 import { getGameDetail, saveGame } from '../../src/services/gameService';
@@ -40,7 +40,7 @@ export async function listGameEntries(context) {
 export async function getGameWithSessions(context, gameId) {
   const detail = await getGameDetail(context, gameId);
   const sessions = await listGameSessions(context, gameId);
-  const openSession = sessions.findLast((session) => !isApplied(session)) ?? null;
+  const openSession = findOpenSession(sessions);
   return detail && { ...detail, sessions, openSession, lockedPlayerIds: listLockedPlayerIds(sessions) };
 }
 

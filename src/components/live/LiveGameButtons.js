@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGameSessions } from '../../hooks/queries/useLiveSessions';
-import { isApplied } from '../../models/live/liveSession';
+import { findOpenSession } from '../../models/live/liveSession';
 import { RecoveryMessage } from '../layout/RecoveryPanel';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
@@ -10,7 +10,7 @@ export function LiveGameButtons({ gameId }) {
   const navigation = useNavigation();
   const { data: sessions = [], error, refetch } = useGameSessions(gameId);
   if (error) return <RecoveryMessage title="Live history could not be loaded" error={error} onRetry={refetch} />;
-  const openSession = sessions.findLast((session) => !isApplied(session));
+  const openSession = findOpenSession(sessions);
 
   return (
     <Columns>

@@ -1,5 +1,5 @@
-import { findUndoTarget, getNextSeq, isActive } from '../live/actionHistory';
-import { computeLiveScore } from '../live/liveTotals';
+import { getNextSeq, isActive } from '../live/actionHistory';
+import { deriveScoreAndCursor } from '../live/liveTotals';
 import { deriveShotFields } from '../shots/shots';
 import { getStatLineId } from '../statLine';
 import { createLookup, updateFields } from './recordMaps';
@@ -40,9 +40,8 @@ function deriveSessionFields(datasets, session, actions) {
   }
   const activeActions = actions.filter(isActive);
   return {
-    ...computeLiveScore(session, activeActions),
+    ...deriveScoreAndCursor(session, activeActions),
     ...deriveShotFields(activeActions),
-    cursor: findUndoTarget(activeActions)?.seq ?? 0,
     trackedPlayerIds,
     roles,
   };

@@ -3,6 +3,7 @@ import { getOpponentLabel } from '../game';
 import { tallyGoalsByPeriod } from '../gameEvent';
 import { getTeamLabel } from '../team';
 import { listLiveEvents, listLiveLines } from './liveRecords';
+import { hasStartingScore } from './liveSession';
 
 /** The session's own box score and score by period, as DataTable takes them. */
 export function buildLiveBoxScore({ session, activeActions, score }, { game, team, playersById }) {
@@ -12,7 +13,6 @@ export function buildLiveBoxScore({ session, activeActions, score }, { game, tea
     events.filter((event) => event.type === 'goal'),
     session.currentPeriod,
   );
-  const hasStartingScore = session.startOur > 0 || session.startTheir > 0;
   const tallyWithStart = {
     labels: ['Start', ...tally.labels],
     us: [session.startOur, ...tally.us],
@@ -21,7 +21,7 @@ export function buildLiveBoxScore({ session, activeActions, score }, { game, tea
   return {
     ...buildBoxScore({ lines: listLiveLines(session, activeActions), events, playersById }),
     periods: buildPeriodTable({
-      tally: hasStartingScore ? tallyWithStart : tally,
+      tally: hasStartingScore(session) ? tallyWithStart : tally,
       score,
       teamLabel: getTeamLabel(team),
       opponentLabel: getOpponentLabel(game),

@@ -6,6 +6,11 @@ export const LOAD_FAILURE_MESSAGE = 'Live session could not be loaded. Retry or 
 
 export const isApplied = (session) => session.state === 'applied';
 
+/** The newest unapplied one of `sessions`, which are oldest first, or null. */
+export const findOpenSession = (sessions) => sessions.findLast((session) => !isApplied(session)) ?? null;
+
+export const hasStartingScore = (session) => session.startOur > 0 || session.startTheir > 0;
+
 export const compareSessionsOldestFirst = (left, right) => left.createdAt - right.createdAt;
 
 export function createLiveSession({ id, gameId, createdAt, setup, roles, startPeriod = 1, startElapsedSec = 0 }) {
@@ -35,7 +40,7 @@ export const formatSessionStage = (session) =>
 
 /** Whether the session has a starting score, but no action and no time on its clock yet. */
 export const isJoiningGame = (session) =>
-  session.startOur + session.startTheir > 0 &&
+  hasStartingScore(session) &&
   session.cursor === 0 &&
   session.state !== 'running' &&
   session.currentPeriod === 1 &&

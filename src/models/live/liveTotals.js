@@ -1,5 +1,6 @@
 import { getGameTimeSec } from '../gameFormat';
 import { getLineKey } from '../statLine';
+import { findUndoTarget } from './actionHistory';
 import { LIVE_ACTIONS } from './liveActionTypes';
 
 // `activeActions` is always the result of listActiveActions.
@@ -11,6 +12,11 @@ export function computeLiveScore(session, activeActions) {
     if (scoringSide) score[scoringSide === 'us' ? 'ourScore' : 'theirScore'] += 1;
   }
   return score;
+}
+
+/** The score and cursor that a session record caches. They do not depend on the order of `activeActions`. */
+export function deriveScoreAndCursor(session, activeActions) {
+  return { ...computeLiveScore(session, activeActions), cursor: findUndoTarget(activeActions)?.seq ?? 0 };
 }
 
 export function findCurrentGoalkeeperId(session, activeActions) {

@@ -1,5 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { hasScore, isFullShutout, isGamePlayed, isTeamShutout } from '../game';
+import { isOurInfraction } from '../gameEvent';
 import { hasAnyCounter, isShutout } from '../statLine';
 
 // An entry is what one game adds to the totals of a team or of one player:
@@ -8,7 +9,7 @@ import { hasAnyCounter, isShutout } from '../statLine';
 /** Builds the team's entry for a saved `game`. Empty lines that are not a game played are dropped. */
 export function createGameEntry(game, lines, events) {
   const countedLines = lines.filter((line) => isGamePlayed(game, line) || hasAnyCounter(line));
-  const infractions = events.filter((event) => event.type === 'infraction' && event.side === 'us');
+  const infractions = events.filter(isOurInfraction);
   const hasShutout = isTeamShutout(game, countedLines);
   return {
     game,

@@ -1,3 +1,4 @@
+import { listDistinct } from '../../utils/collections';
 import { splitEntryByPlayer } from './gameEntries';
 import { computeSeasonTotals } from './seasonTotals';
 
@@ -36,8 +37,6 @@ export function selectSeason(stats, season) {
     totals: computeSeasonTotals(entries, stats.keptGameIds),
   };
 }
-
-const listDistinct = (values) => [...new Set(values)].filter(Boolean);
 
 /** Lists the seasons of `entries`, starting with that of the latest game. */
 export const listSeasons = (entries) => listDistinct(entries.map((entry) => entry.game.season).reverse());

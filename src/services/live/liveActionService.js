@@ -10,7 +10,7 @@ import {
 } from '../../models/live/actionHistory';
 import { getElapsedSec, getSyncFields } from '../../models/live/gameClock';
 import { LIVE_ACTIONS } from '../../models/live/liveActionTypes';
-import { computeLiveScore } from '../../models/live/liveTotals';
+import { deriveScoreAndCursor } from '../../models/live/liveTotals';
 import { liveActionInputSchema } from '../../models/schemas/liveActionSchema';
 import { parseInput } from '../../models/validation';
 import { requireWritableSession, validateGameTime } from './sessionLookup';
@@ -35,8 +35,7 @@ function changeActions({ store, device }, sessionId, listChangedActions) {
     );
     liveSessions.patchRecord(sessionId, {
       ...getSyncFields(session, nowMs),
-      ...computeLiveScore(session, activeActions),
-      cursor: findUndoTarget(activeActions)?.seq ?? 0,
+      ...deriveScoreAndCursor(session, activeActions),
     });
     return changedActions[0];
   });

@@ -16,13 +16,11 @@ import { comparePlayersByJersey, formatPlayerLabel } from '../../../models/playe
 import { gameEventInputSchema } from '../../../models/schemas/gameEventSchema';
 import { splitSeconds } from '../../../models/statLine';
 import { getTeamLabel } from '../../../models/team';
-import { toOptions } from '../../../utils/collections';
+import { listDistinct, toOptions } from '../../../utils/collections';
 
 // Some rule books give a card four or five minutes.
 const INFRACTION_DURATIONS_SEC = [...PENALTY_LENGTHS_SEC, 240, 300];
 const OVERTIME_OPTION_COUNT = 8;
-
-const listDistinct = (items) => [...new Set(items.filter(Boolean))];
 
 /** A scoreless overtime period has no event, so an overtime game offers several periods past its last event. */
 function listPeriodOptions(game, format) {
