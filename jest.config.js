@@ -8,7 +8,12 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     { ...nodeProject, displayName: 'logic', testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.js'] },
-    { displayName: 'native', preset: 'jest-expo', testMatch: ['<rootDir>/test/native/**/*.test.js'] },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    },
     { ...nodeProject, displayName: 'real', testMatch: ['<rootDir>/test/real/**/*.test.js'] },
   ],
 };

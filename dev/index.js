@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { createServiceContext } from '../src/services/createServiceContext';
 import { createPreviewDevice } from './createPreviewDevice';
+import { preventGhostClicks } from './preventGhostClicks';
 import { simulateFontScale } from './simulateFontScale';
 
 const searchParams = new URLSearchParams(window.location.search);
@@ -36,6 +37,7 @@ function startWatch() {
   );
 }
 
+preventGhostClicks();
 if (searchParams.has('fontScale')) simulateFontScale(Number(searchParams.get('fontScale')));
 if (searchParams.has('watch')) startWatch();
 else startPhone();

@@ -52,6 +52,8 @@ test('Sideline: the nine common tasks take 19 taps and no scroll', async ({ page
   await recordStats(page, '#35 Diaz', 'Penalty', '1 minute');
   await pressButton(page, 'Undo #35 penalty');
   await pressButton(page, 'Timeline');
+  // Playwright would scroll to a row of a drawer that is still opening.
+  await expect(getButton(page, 'Back to scoring')).toBeInViewport({ ratio: 1 });
   await pressButton(page, /Shot missed, #3 Patel$/);
   await chooseRadio(page, '#50 Okafor');
 

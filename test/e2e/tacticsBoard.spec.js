@@ -115,8 +115,9 @@ test('Tactics: a second finger cancels the stroke in progress', async ({ page })
   await chooseRadio(page, 'Freehand');
   const [from, to] = [await getBoardPoint(page, 0.2, 0.2), await getBoardPoint(page, 0.5, 0.5)];
   const { addFinger, releasePointer } = await startTouchDrag(page, from, to);
-  await addFinger(await getBoardPoint(page, 0.9, 0.9));
+  const secondTouch = await addFinger(await getBoardPoint(page, 0.9, 0.9));
   await releasePointer();
+  await secondTouch.endTouch();
 
   await chooseRadio(page, 'Run');
   await dragPointer(page, from, to, startTouchDrag);

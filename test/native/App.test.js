@@ -10,7 +10,6 @@ import { createTestContext } from '../support/testContext';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-require('react-native-gesture-handler/jestSetup');
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'setImmediate'] });
 

@@ -10,7 +10,7 @@ import { getGameFormSource } from '../../src/services/gameFormService';
 import { getGameList } from '../../src/services/gameListService';
 import { getGameDetail } from '../../src/services/gameService';
 import { getApplySource } from '../../src/services/live/liveApplyService';
-import { getLiveParticipants, getLiveState, listGameSessions } from '../../src/services/live/liveQueryService';
+import { getLiveGame, listGameSessions } from '../../src/services/live/liveQueryService';
 import { listPackets } from '../../src/services/packetService';
 import { getPlayerProfile, listPlayers } from '../../src/services/playerService';
 import { getPlay, listPlays } from '../../src/services/playService';
@@ -31,8 +31,7 @@ async function loadGameList(context, mode) {
 }
 
 async function loadSession(context, sessionId) {
-  await getLiveState(context, sessionId);
-  await getLiveParticipants(context, sessionId);
+  await getLiveGame(context, sessionId);
   buildApplyPlan(await getApplySource(context, sessionId));
 }
 

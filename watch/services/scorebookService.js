@@ -3,12 +3,7 @@ import { findOpenSession } from '../../src/models/live/liveSession';
 import { statLineInputSchema } from '../../src/models/schemas/statLineSchema';
 import { getStatLineId, hasAnyCounter } from '../../src/models/statLine';
 import { getGameDetail, saveGame } from '../../src/services/gameService';
-import {
-  getLiveParticipants,
-  getLiveState,
-  listGameSessions,
-  listOpenSessions,
-} from '../../src/services/live/liveQueryService';
+import { listGameSessions, listOpenSessions } from '../../src/services/live/liveQueryService';
 import { addTrackedPlayer, startSession } from '../../src/services/live/liveSessionService';
 import { requireRecord, resolvePlayers } from '../../src/services/recordLookup';
 
@@ -42,11 +37,6 @@ export async function getGameWithSessions(context, gameId) {
   const sessions = await listGameSessions(context, gameId);
   const openSession = findOpenSession(sessions);
   return detail && { ...detail, sessions, openSession, lockedPlayerIds: listLockedPlayerIds(sessions) };
-}
-
-/** Resolves to the results of getLiveParticipants and getLiveState, merged. */
-export async function getLiveGame(context, sessionId) {
-  return { ...(await getLiveParticipants(context, sessionId)), ...(await getLiveState(context, sessionId)) };
 }
 
 export function createDraft(context, { mode, playerIds }) {

@@ -1,6 +1,7 @@
 import { GameTimeDialog } from '../../components/live/GameTimeDialog';
 import { OvertimeDialog } from '../../components/live/OvertimeDialog';
 import { useDialogs } from '../../context/DialogContext';
+import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { useDevice } from '../../context/ServiceContext';
 import { formatGameTime, getPeriodLengthSec, isOvertimePeriod } from '../../models/gameFormat';
 import { getElapsedSec, isPeriodOver } from '../../models/live/gameClock';
@@ -9,20 +10,24 @@ import { isJoiningGame } from '../../models/live/liveSession';
 import { advancePeriod, endGame, pauseClock, setClock, startClock } from '../../services/live/liveClockService';
 import { useSessionCommand } from './useSessionCommand';
 
-export function useClockControls(liveState) {
-  const { session } = liveState;
+export function useClockControls(sessionId) {
+  const getLiveState = useLiveStateGetter();
   const device = useDevice();
-  const runCommand = useSessionCommand(session.id);
+  const runCommand = useSessionCommand(sessionId);
   const { showDialog, showMenu } = useDialogs();
-  const getGameTime = () => ({ period: session.currentPeriod, clockSec: getElapsedSec(session, device.getTime()) });
+  const getGameTime = (session) => ({
+    period: session.currentPeriod,
+    clockSec: getElapsedSec(session, device.getTime()),
+  });
 
   async function openSetClock() {
+    const { session } = getLiveState();
     const lastPeriod = Math.max(session.periods, session.currentPeriod) + 1;
     const time = await showDialog(GameTimeDialog, {
       title: 'Set clock',
       format: session,
       lastPeriod,
-      initialTime: getGameTime(),
+      initialTime: getGameTime(session),
       offersSessionStart: isJoiningGame(session),
     });
     if (time)
@@ -30,11 +35,13 @@ export function useClockControls(liveState) {
   }
 
   function toggleClock() {
+    const { session } = getLiveState();
     if (isPeriodOver(session, device.getTime())) openSetClock();
     else runCommand(session.state === 'running' ? pauseClock : startClock);
   }
 
   async function startNextPeriod() {
+    const { session } = getLiveState();
     const period = session.currentPeriod + 1;
     if (!isOvertimePeriod(session, period)) {
       runCommand(setClock, { period, elapsedSec: 0 });
@@ -47,6 +54,7 @@ export function useClockControls(liveState) {
   }
 
   function finishGame() {
+    const { session } = getLiveState();
     if (isOvertimePeriod(session, session.currentPeriod)) {
       runCommand(endGame);
       return;
@@ -64,14 +72,14 @@ export function useClockControls(liveState) {
         {
           icon: 'clock',
           label: 'Ended early',
-          description: `Time stops at ${formatGameTime(session, getGameTime())}`,
+          description: `Time stops at ${formatGameTime(session, getGameTime(session))}`,
           onSelect: () => runCommand(endGame, { endedEarly: true }),
         },
       ],
     });
   }
 
-  const finishAtDecidingGoal = () => runCommand(endGame, { elapsedSec: findDecidingGoal(liveState)?.clockSec });
+  const finishAtDecidingGoal = () => runCommand(endGame, { elapsedSec: findDecidingGoal(getLiveState())?.clockSec });
 
   return { toggleClock, openSetClock, startNextPeriod, finishGame, finishAtDecidingGoal };
 }

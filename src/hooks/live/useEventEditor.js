@@ -4,6 +4,7 @@ import { GameTimeDialog } from '../../components/live/GameTimeDialog';
 import { PlayerChoiceDialog } from '../../components/live/PlayerChoiceDialog';
 import { ShotLocationDialog } from '../../components/shots/ShotLocationDialog';
 import { useDialogs } from '../../context/DialogContext';
+import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { formatGameTime } from '../../models/gameFormat';
 import { describeAction } from '../../models/live/actionText';
 import { deleteAction, editAction } from '../../services/live/liveActionService';
@@ -12,10 +13,11 @@ import { useStableCallback } from '../useStableCallback';
 import { useSessionCommand } from './useSessionCommand';
 
 /** Returns `editEvent(action)`, which runs the dialogs for a timeline row and resolves to whether anything changed. */
-export function useEventEditor(session, participants) {
+export function useEventEditor(sessionId, participants) {
   const { players, playersById } = participants;
   const { showDialog, requestConfirmation } = useDialogs();
-  const runCommand = useSessionCommand(session.id);
+  const getLiveState = useLiveStateGetter();
+  const runCommand = useSessionCommand(sessionId);
 
   async function askAssister(action) {
     const teammates = players.filter((player) => player.id !== action.playerId);
@@ -28,16 +30,16 @@ export function useEventEditor(session, participants) {
     return choice && { assistPlayerId: choice.playerId };
   }
 
-  function askTime(action) {
+  function askTime(action, session) {
     const lastPeriod = Math.max(session.periods, session.currentPeriod, action.period);
     return showDialog(GameTimeDialog, { title: 'Change time', format: session, lastPeriod, initialTime: action });
   }
 
   const askLength = (action) => showDialog(DurationDialog, { initialDurationSec: action.durationSec ?? 0 });
 
-  const askLocation = (action) => showDialog(ShotLocationDialog, { discipline: session.discipline, action });
+  const askLocation = (action, session) => showDialog(ShotLocationDialog, { discipline: session.discipline, action });
 
-  async function confirmDeletion(action) {
+  async function confirmDeletion(action, session) {
     const { title, detail } = describeAction(action, playersById);
     const isConfirmed = await requestConfirmation({
       title: 'Delete this event?',
@@ -50,12 +52,13 @@ export function useEventEditor(session, participants) {
   }
 
   return useStableCallback(async (action) => {
+    const { session } = getLiveState();
     const choice = await showDialog(EventDialog, { action, format: session, participants });
     if (!choice) return false;
-    if (choice.step === 'delete') return confirmDeletion(action);
+    if (choice.step === 'delete') return confirmDeletion(action, session);
 
     const questionsByStep = { assister: askAssister, time: askTime, length: askLength, location: askLocation };
-    const changes = choice.step ? await questionsByStep[choice.step](action) : { playerId: choice.playerId };
+    const changes = choice.step ? await questionsByStep[choice.step](action, session) : { playerId: choice.playerId };
     if (changes) runCommand(editAction, { id: action.id, ...changes });
     return Boolean(changes);
   });

@@ -1,17 +1,20 @@
 import { QuickPlayerDialog } from '../../components/live/QuickPlayerDialog';
 import { PlayerChecklistDialog } from '../../components/players/PlayerChecklistDialog';
 import { useDialogs } from '../../context/DialogContext';
+import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { addTrackedPlayer } from '../../services/live/liveSessionService';
 import { listPlayers, savePlayer } from '../../services/playerService';
 import { useAsyncAction } from '../useAsyncAction';
 
 /** Returns a function that asks for saved or new players and tracks them in the session. */
-export function useLateArrival(session, team) {
+export function useLateArrival(sessionId, team) {
+  const getLiveState = useLiveStateGetter();
   const context = useServiceContext();
   const { showDialog, showMenu } = useDialogs();
 
   async function chooseSavedPlayers() {
+    const { session } = getLiveState();
     const isOnTeam = (player) => Number(team?.playerIds.includes(player.id) ?? false);
     const players = (await listPlayers(context))
       .filter((player) => !session.trackedPlayerIds.includes(player.id))
@@ -32,7 +35,7 @@ export function useLateArrival(session, team) {
         { icon: 'addPlayer', label: 'New Player', onSelect: createPlayer },
       ],
     });
-    for (const playerId of playerIds ?? []) await addTrackedPlayer(context, session.id, playerId);
+    for (const playerId of playerIds ?? []) await addTrackedPlayer(context, sessionId, playerId);
   });
   return addLateArrival;
 }

@@ -1,13 +1,18 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getApplySource } from '../../services/live/liveApplyService';
-import { getLiveParticipants, getLiveSetup, getLiveState, listLiveChoices } from '../../services/live/liveQueryService';
-import { useSnapshotQuery, useStoreQuery } from '../queries/useStoreQuery';
+import { getLiveGame, getLiveSetup, listLiveChoices } from '../../services/live/liveQueryService';
+import { useSnapshotQuery, useStoreObserver, useStoreQuery } from '../queries/useStoreQuery';
 
-// Records are immutable and shared already, so a deep comparison would only add work to each tap.
-const LIVE_STATE_OPTIONS = { structuralSharing: false };
+// `participants` must keep its identity across taps. `liveState` changes on each, so comparing it would be wasted.
+const LIVE_GAME_OPTIONS = {
+  structuralSharing: (previous, next) => ({
+    liveState: next.liveState,
+    participants: replaceEqualDeep(previous?.participants, next.participants),
+  }),
+};
 
-export const useLiveState = (sessionId) => useStoreQuery('liveState', getLiveState, sessionId, LIVE_STATE_OPTIONS);
-
-export const useLiveParticipants = (sessionId) => useStoreQuery('liveParticipants', getLiveParticipants, sessionId);
+export const useLiveGameObserver = (sessionId) =>
+  useStoreObserver('liveGame', getLiveGame, sessionId, LIVE_GAME_OPTIONS);
 
 export const useLiveChoices = (mode) => useStoreQuery('liveChoices', listLiveChoices, mode);
 

@@ -2,6 +2,7 @@ import { ButtonGridDialog } from '../../components/live/ButtonGridDialog';
 import { CardDialog } from '../../components/live/CardDialog';
 import { PlayerChoiceDialog } from '../../components/live/PlayerChoiceDialog';
 import { useDialogs } from '../../context/DialogContext';
+import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { listApplicableKeys, PAD_BUTTONS } from '../../models/live/actionPads';
 import { PENALTY_LENGTHS_SEC } from '../../models/live/penalties';
 import { formatPlayerLabel } from '../../models/player';
@@ -13,11 +14,13 @@ const PENALTY_OPTIONS = PENALTY_LENGTHS_SEC.map((durationSec) => ({
 }));
 
 /** The questions that some scoring buttons ask. Each resolves to the answer, or to undefined if cancelled. */
-export function usePadDialogs({ session, goalkeeperId }, { game, players, playersById }) {
+export function usePadDialogs({ game, players, playersById }) {
+  const getLiveState = useLiveStateGetter();
   const { showDialog } = useDialogs();
 
   /** Resolves to `{ playerId }`, where null is an empty net. */
   function askGoalkeeper({ allowsEmptyNet }) {
+    const { session, goalkeeperId } = getLiveState();
     const isGoalkeeper = (player) => session.roles[player.id] === 'goalkeeper';
     return showDialog(PlayerChoiceDialog, {
       title: 'Who is in goal?',

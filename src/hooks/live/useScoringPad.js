@@ -1,3 +1,4 @@
+import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { useDevice } from '../../context/ServiceContext';
 import { PAD_BUTTONS } from '../../models/live/actionPads';
 import { LIVE_ACTIONS } from '../../models/live/liveActionTypes';
@@ -10,16 +11,16 @@ import { usePadDialogs } from './usePadDialogs';
 import { usePadState } from './usePadState';
 import { useSessionCommand } from './useSessionCommand';
 
-const getLocationFollowUp = (session, action) =>
+const getLocationFollowUp = ({ session }, action) =>
   session.tracksShotLocations && isShot(action) ? { type: 'location', action } : null;
 
 /** Turns taps on cards and buttons into live actions. The handlers are stable, so a tap re-renders no button. */
-export function useScoringPad(liveState, participants) {
-  const { session } = liveState;
+export function useScoringPad(sessionId, participants) {
+  const getLiveState = useLiveStateGetter();
   const device = useDevice();
-  const runCommand = useSessionCommand(session.id);
+  const runCommand = useSessionCommand(sessionId);
   const { padState, getPadState, updatePadState } = usePadState();
-  const { askGoalkeeper, askInfraction, askButtonKey } = usePadDialogs(liveState, participants);
+  const { askGoalkeeper, askInfraction, askButtonKey } = usePadDialogs(participants);
 
   function recordButton(buttonKey, playerId, fields) {
     const { action, side } = PAD_BUTTONS[buttonKey];
@@ -31,13 +32,13 @@ export function useScoringPad(liveState, participants) {
     runCommand(recordAction, values);
     updatePadState({
       followUp:
-        buttonKey === 'assistedGoal' ? { type: 'assist', action: values } : getLocationFollowUp(session, values),
+        buttonKey === 'assistedGoal' ? { type: 'assist', action: values } : getLocationFollowUp(getLiveState(), values),
     });
   }
 
   async function changeGoalkeeper({ allowsEmptyNet }) {
     const choice = await askGoalkeeper({ allowsEmptyNet });
-    if (choice && choice.playerId !== liveState.goalkeeperId) recordButton('inGoal', choice.playerId);
+    if (choice && choice.playerId !== getLiveState().goalkeeperId) recordButton('inGoal', choice.playerId);
     return choice;
   }
 
@@ -48,7 +49,7 @@ export function useScoringPad(liveState, participants) {
     } else if (isInfraction(PAD_BUTTONS[buttonKey])) {
       const fields = await askInfraction(buttonKey, playerId);
       if (fields) recordButton(buttonKey, playerId, fields);
-    } else if (buttonKey === 'save' && !liveState.goalkeeperId) {
+    } else if (buttonKey === 'save' && !getLiveState().goalkeeperId) {
       if (await changeGoalkeeper({ allowsEmptyNet: false })) recordButton('save', null);
     } else {
       recordButton(buttonKey, playerId);
@@ -70,7 +71,9 @@ export function useScoringPad(liveState, participants) {
     const { followUp } = getPadState();
     if (!followUp) return;
     if (changes) runCommand(editAction, { id: followUp.action.id, ...changes });
-    updatePadState({ followUp: followUp.type === 'assist' ? getLocationFollowUp(session, followUp.action) : null });
+    updatePadState({
+      followUp: followUp.type === 'assist' ? getLocationFollowUp(getLiveState(), followUp.action) : null,
+    });
   }
 
   function pressCard(lineKey) {

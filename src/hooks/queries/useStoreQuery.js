@@ -1,8 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { QueryObserver, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useId, useMemo, useSyncExternalStore } from 'react';
 import { useScreenFocus } from '../../context/ScreenFocusContext';
 import { useServiceContext } from '../../context/ServiceContext';
 import { createQueryKey, createTrackingContext } from './queryDependencies';
+
+const createQueryOptions = (context, name, loadData, params) => ({
+  queryKey: createQueryKey(name, params),
+  queryFn: () => loadData(createTrackingContext(context, name), params),
+});
 
 /**
  * Runs `loadData(context, params)`, and again after any save to a collection that it read. A covered screen defers
@@ -11,12 +16,39 @@ import { createQueryKey, createTrackingContext } from './queryDependencies';
 export function useStoreQuery(name, loadData, params, options) {
   const context = useServiceContext();
   const { data, error, isPending, refetch } = useQuery({
-    queryKey: createQueryKey(name, params),
-    queryFn: () => loadData(createTrackingContext(context, name), params),
+    ...createQueryOptions(context, name, loadData, params),
     subscribed: useScreenFocus(),
     ...options,
   });
   return { data, error, isPending, refetch };
+}
+
+/** Like useStoreQuery, but returns an observer for useObservedValue, so that new data does not re-render the caller. */
+export function useStoreObserver(name, loadData, params, options) {
+  const context = useServiceContext();
+  const client = useQueryClient();
+  return useMemo(
+    () =>
+      new QueryObserver(client, {
+        ...createQueryOptions(context, name, loadData, params),
+        notifyOnChangeProps: ['data', 'error'],
+        ...options,
+      }),
+    [client, context, name, loadData, params, options],
+  );
+}
+
+/**
+ * Returns `selectValue({ data, error })`, and re-renders only when that value changes. `selectValue` must return a
+ * primitive or a part of its argument, never a new object.
+ */
+export function useObservedValue(observer, selectValue) {
+  const isFocused = useScreenFocus();
+  const subscribe = useCallback(
+    (listener) => (isFocused ? observer.subscribe(listener) : () => {}),
+    [observer, isFocused],
+  );
+  return useSyncExternalStore(subscribe, () => selectValue(observer.getCurrentResult()));
 }
 
 /** Runs `loadData(context, params)` once per mount and never from cache. Forms take their initial values from it. */

@@ -5,10 +5,15 @@ import { getPeriodLengthSec, isOvertimePeriod } from '../gameFormat';
 
 const getPeriodLengthMs = (session, period) => getPeriodLengthSec(session, period) * 1000;
 
+const getStoredElapsedMs = (session) => session.elapsedSec * 1000 + session.elapsedRemainderMs;
+
+/** The time at which a running clock would have read zero, or null if it is stopped. Syncing does not change it. */
+export const getClockOriginMs = (session) =>
+  session.clockStartedAt === null ? null : session.clockStartedAt - getStoredElapsedMs(session);
+
 export function getElapsedMs(session, nowMs) {
   const runningMs = session.clockStartedAt === null ? 0 : Math.max(0, nowMs - session.clockStartedAt);
-  const elapsedMs = session.elapsedSec * 1000 + session.elapsedRemainderMs + runningMs;
-  return Math.min(elapsedMs, getPeriodLengthMs(session, session.currentPeriod));
+  return Math.min(getStoredElapsedMs(session) + runningMs, getPeriodLengthMs(session, session.currentPeriod));
 }
 
 export const getElapsedSec = (session, nowMs) => Math.floor(getElapsedMs(session, nowMs) / 1000);

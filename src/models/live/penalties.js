@@ -12,7 +12,8 @@ export const isInfraction = (action) => LIVE_ACTIONS[action.action].eventType ==
 
 /** Lists `{ action, startSec, endSec }` in game time for each unreleased infraction. One player's run consecutively. */
 export function schedulePenalties(format, activeActions) {
-  const releasedIds = new Set(activeActions.map((action) => action.releasedActionId));
+  const releases = activeActions.filter((action) => action.releasedActionId);
+  const releasedIds = new Set(releases.map((release) => release.releasedActionId));
   const endSecByPlayer = new Map();
   return activeActions
     .filter((action) => action.durationSec > 0 && isInfraction(action) && !releasedIds.has(action.id))

@@ -1,43 +1,47 @@
 import { useEffect } from 'react';
 import { LoadingIndicator } from '../../components/layout/QueryBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { useLiveParticipants, useLiveState } from '../../hooks/live/useLiveQueries';
+import { LiveStateContext, useLiveValue } from '../../context/LiveStateContext';
+import { useLiveGameObserver } from '../../hooks/live/useLiveQueries';
+import { useObservedValue } from '../../hooks/queries/useStoreQuery';
 import { isApplied } from '../../models/live/liveSession';
 import { LoadFailure } from './scoring/LoadFailure';
 import { ScoringView } from './scoring/ScoringView';
 import { SessionReview } from './scoring/SessionReview';
 
+function LoadedSession({ sessionId, participants, onBack }) {
+  const isReadOnly = useLiveValue(({ session }) => isApplied(session));
+  if (!isReadOnly) return <ScoringView sessionId={sessionId} participants={participants} />;
+  return (
+    <ScreenFrame title="Live session" onBack={onBack}>
+      <SessionReview participants={participants} />
+    </ScreenFrame>
+  );
+}
+
 export function LiveScoringScreen({ navigation, route }) {
   const { sessionId, gameId } = route.params;
-  const stateQuery = useLiveState(sessionId);
-  const participantsQuery = useLiveParticipants(sessionId);
-  const error = stateQuery.error ?? participantsQuery.error;
+  const observer = useLiveGameObserver(sessionId);
+  const error = useObservedValue(observer, (result) => result.error);
+  const participants = useObservedValue(observer, (result) => result.data?.participants);
 
   // A thumb that slides off a button must not swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  function retryLoad() {
-    stateQuery.refetch();
-    participantsQuery.refetch();
-  }
-
-  if (error || stateQuery.isPending || participantsQuery.isPending) {
+  if (error || !participants) {
     return (
       <ScreenFrame title="Live Scoring" onBack={navigation.goBack}>
         {error ? (
-          <LoadFailure error={error} sessionId={sessionId} gameId={gameId} onRetry={retryLoad} />
+          <LoadFailure error={error} sessionId={sessionId} gameId={gameId} onRetry={() => observer.refetch()} />
         ) : (
           <LoadingIndicator />
         )}
       </ScreenFrame>
     );
   }
-  if (isApplied(stateQuery.data.session)) {
-    return (
-      <ScreenFrame title="Live session" onBack={navigation.goBack}>
-        <SessionReview liveState={stateQuery.data} participants={participantsQuery.data} />
-      </ScreenFrame>
-    );
-  }
-  return <ScoringView liveState={stateQuery.data} participants={participantsQuery.data} />;
+  return (
+    <LiveStateContext value={observer}>
+      <LoadedSession sessionId={sessionId} participants={participants} onBack={navigation.goBack} />
+    </LiveStateContext>
+  );
 }

@@ -65,6 +65,13 @@ export async function getLiveParticipants({ store }, sessionId) {
   };
 }
 
+export async function getLiveGame(context, sessionId) {
+  return {
+    liveState: await getLiveState(context, sessionId),
+    participants: await getLiveParticipants(context, sessionId),
+  };
+}
+
 /** Lists the sessions of `gameId`, oldest first. */
 export async function listGameSessions({ store }, gameId) {
   const { liveSessions } = await store.readCollections(['liveSessions']);

@@ -1,5 +1,6 @@
 import { openTab, pressButton } from './app';
 import { expect } from './fixtures';
+import { connectTouchscreen, getCenter } from './touch';
 
 const MOVE_COUNT = 8;
 const TOLERANCE_PX = 2;
@@ -19,10 +20,7 @@ export async function choosePlayOption(page, name) {
   await pressButton(page, name);
 }
 
-export async function getMarkerCenter(page, name) {
-  const { x, y, width, height } = await getMarker(page, name).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
+export const getMarkerCenter = (page, name) => getCenter(getMarker(page, name));
 
 /** Converts fractions of the board's width and height to page coordinates. */
 export async function getBoardPoint(page, xFraction, yFraction) {
@@ -54,22 +52,11 @@ export async function startMouseDrag(page, from, to) {
 
 /** Touches at `from` and moves to `to`. Resolves to `{ releasePointer, addFinger }`. */
 export async function startTouchDrag(page, from, to) {
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, ...points) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+  const startTouch = await connectTouchscreen(page);
   await waitForNextFrame(page);
-  await dispatchTouch('touchStart', from);
-  for (let index = 1; index <= MOVE_COUNT; index += 1) {
-    const fraction = index / MOVE_COUNT;
-    await dispatchTouch('touchMove', {
-      x: from.x + (to.x - from.x) * fraction,
-      y: from.y + (to.y - from.y) * fraction,
-    });
-  }
-  return {
-    releasePointer: () => dispatchTouch('touchEnd'),
-    addFinger: (point) => dispatchTouch('touchStart', to, point),
-  };
+  const { moveTouch, endTouch } = await startTouch(from);
+  await moveTouch(to);
+  return { releasePointer: endTouch, addFinger: startTouch };
 }
 
 export async function dragPointer(page, from, to, startDrag = startMouseDrag) {

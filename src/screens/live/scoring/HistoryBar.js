@@ -3,39 +3,40 @@ import { IconButton } from '../../../components/ui/Button';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
+import { useLiveValue } from '../../../context/LiveStateContext';
 import { describeActionBriefly } from '../../../models/live/actionText';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
-import { useCurrentLiveState } from './LiveStateContext';
 
+function UndoTargetText({ playersById }) {
+  const text = useLiveValue(({ undoTarget }) => undoTarget && describeActionBriefly(undoTarget, playersById));
+  return (
+    <Typography variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      {text}
+    </Typography>
+  );
+}
+
+// The button takes its accessible name from its text, so that a tap re-renders only UndoTargetText.
 function UndoButton({ playersById, onPress }) {
   const styles = useStyles();
-  const { undoTarget } = useCurrentLiveState();
-  const targetText = undoTarget && describeActionBriefly(undoTarget, playersById);
+  const canUndo = useLiveValue(({ undoTarget }) => undoTarget !== null);
   return (
-    <Touchable
-      label={targetText ? `Undo ${targetText}` : 'Undo'}
-      disabled={!targetText}
-      style={[styles.button, styles.undo]}
-      onPress={onPress}
-    >
+    <Touchable disabled={!canUndo} style={[styles.button, styles.undo]} onPress={onPress}>
       <Glyph name="undo" />
       <View style={styles.undo}>
         <Typography variant="bodyBold" maxFontSizeMultiplier={1.15}>
           Undo
         </Typography>
-        {Boolean(targetText) && (
-          <Typography variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-            {targetText}
-          </Typography>
-        )}
+        {canUndo && <UndoTargetText playersById={playersById} />}
       </View>
     </Touchable>
   );
 }
 
-export function HistoryBar({ playersById, redoTarget, onUndo, onRedo, onOpenTimeline }) {
+export function HistoryBar({ playersById, onUndo, onRedo, onOpenTimeline }) {
   const styles = useStyles();
+  const redoTarget = useLiveValue((liveState) => liveState.redoTarget);
   const redoLabel = redoTarget ? `Redo ${describeActionBriefly(redoTarget, playersById)}` : 'Redo';
   return (
     <View style={styles.bar}>

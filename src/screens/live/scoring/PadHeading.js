@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/ui/Typography';
+import { useLiveValue } from '../../../context/LiveStateContext';
 import { summarizeCounters } from '../../../models/live/actionText';
 import { SPACING } from '../../../styles/tokens';
-import { useCurrentLiveState } from './LiveStateContext';
 
 export const PAD_HEADING_HEIGHT_DP = 24;
 
 function LineSummary({ lineKey, role }) {
-  const summary = summarizeCounters(role, useCurrentLiveState().countersByLine[lineKey]);
+  const summary = useLiveValue(({ countersByLine }) => summarizeCounters(role, countersByLine[lineKey]));
   return (
     <Typography variant="small" color="muted" maxFontSizeMultiplier={1.15}>
       {summary}

@@ -3,6 +3,7 @@ import { Glyph } from '../../../components/ui/Glyph';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
 import { useDialogs } from '../../../context/DialogContext';
+import { useLiveState, useLiveValue } from '../../../context/LiveStateContext';
 import { useElapsedSec } from '../../../hooks/live/useElapsedSec';
 import { useSessionCommand } from '../../../hooks/live/useSessionCommand';
 import { formatDuration } from '../../../models/gameFormat';
@@ -11,7 +12,6 @@ import { formatFullName, formatJersey } from '../../../models/player';
 import { recordAction } from '../../../services/live/liveActionService';
 import { SPACING } from '../../../styles/tokens';
 import { getInitials } from '../../../utils/text';
-import { useCurrentLiveState } from './LiveStateContext';
 
 const MAX_LINE_COUNT = 3;
 
@@ -21,9 +21,8 @@ function getOffenderLabel({ playerId, side }, playersById) {
   return side === 'them' ? 'Them' : 'Us';
 }
 
-/** Counts down the running penalties. Pressing it offers an early release. */
-export function PenaltyTimers({ playersById }) {
-  const { session, penaltySchedule } = useCurrentLiveState();
+function RunningPenalties({ playersById }) {
+  const { session, penaltySchedule } = useLiveState();
   const { showMenu } = useDialogs();
   const runCommand = useSessionCommand(session.id);
   const penalties = listRunningPenalties(session, penaltySchedule, useElapsedSec(session));
@@ -61,6 +60,14 @@ export function PenaltyTimers({ playersById }) {
       </Typography>
     </Touchable>
   );
+}
+
+/** Counts down the running penalties. Pressing it offers an early release. */
+export function PenaltyTimers({ playersById }) {
+  const hasPenalties = useLiveValue(
+    ({ session, penaltySchedule }) => listRunningPenalties(session, penaltySchedule, session.elapsedSec).length > 0,
+  );
+  return hasPenalties ? <RunningPenalties playersById={playersById} /> : null;
 }
 
 const styles = StyleSheet.create({

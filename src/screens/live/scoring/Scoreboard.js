@@ -5,15 +5,17 @@ import { HeroSurface } from '../../../components/ui/HeroCard';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
 import { FONT_FAMILY } from '../../../config/fontFamilies';
-import { useElapsedSec } from '../../../hooks/live/useElapsedSec';
+import { useLiveValue } from '../../../context/LiveStateContext';
+import { useClockTick } from '../../../hooks/live/useElapsedSec';
 import { useLiveRegion } from '../../../hooks/useScreenReader';
 import { formatPeriod, formatTimeLeft } from '../../../models/gameFormat';
+import { getClockOriginMs, getElapsedSec } from '../../../models/live/gameClock';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING } from '../../../styles/tokens';
-import { useCurrentLiveState } from './LiveStateContext';
 
-function SideScore({ name, goals }) {
+function SideScore({ name, scoreField }) {
   const styles = useStyles();
+  const goals = useLiveValue(({ score }) => score[scoreField]);
   const label = `${name} score: ${goals}`;
 
   useLiveRegion(label);
@@ -37,8 +39,18 @@ function SideScore({ name, goals }) {
   );
 }
 
-function ClockFace({ period, timeLeft, isRunning, onPress, onLongPress }) {
+function useTimeLeft() {
+  const sessionId = useLiveValue(({ session }) => session.id);
+  const originMs = useLiveValue(({ session }) => getClockOriginMs(session));
+  const nowMs = useClockTick(sessionId, originMs);
+  return useLiveValue(({ session }) => formatTimeLeft(session, session.currentPeriod, getElapsedSec(session, nowMs)));
+}
+
+function GameClock({ onPress, onLongPress }) {
   const styles = useStyles();
+  const timeLeft = useTimeLeft();
+  const period = useLiveValue(({ session }) => formatPeriod(session, session.currentPeriod));
+  const isRunning = useLiveValue(({ session }) => session.state === 'running');
   const stoppedControl = timeLeft === '0:00' ? { verb: 'Set', icon: 'clock' } : { verb: 'Start', icon: 'play' };
   const { verb, icon } = isRunning ? { verb: 'Pause', icon: 'pause' } : stoppedControl;
   return (
@@ -61,38 +73,14 @@ function ClockFace({ period, timeLeft, isRunning, onPress, onLongPress }) {
   );
 }
 
-function GameClock({ onPress, onLongPress }) {
-  const { session } = useCurrentLiveState();
-  const timeLeft = formatTimeLeft(session, session.currentPeriod, useElapsedSec(session));
-  const period = formatPeriod(session, session.currentPeriod);
-  return (
-    <ClockFace
-      period={period}
-      timeLeft={timeLeft}
-      isRunning={session.state === 'running'}
-      onPress={onPress}
-      onLongPress={onLongPress}
-    />
-  );
-}
-
-export function Scoreboard({
-  ourScore,
-  theirScore,
-  teamLabel,
-  opponentLabel,
-  onBack,
-  onToggleClock,
-  onSetClock,
-  onOpenMenu,
-}) {
+export function Scoreboard({ teamLabel, opponentLabel, onBack, onToggleClock, onSetClock, onOpenMenu }) {
   const styles = useStyles();
   return (
     <HeroSurface style={styles.board}>
       <IconButton icon="back" label="Back" color="onHero" onPress={onBack} />
-      <SideScore name={teamLabel} goals={ourScore} />
+      <SideScore name={teamLabel} scoreField="ourScore" />
       <GameClock onPress={onToggleClock} onLongPress={onSetClock} />
-      <SideScore name={opponentLabel} goals={theirScore} />
+      <SideScore name={opponentLabel} scoreField="theirScore" />
       <IconButton icon="menu" label="Game menu" color="onHero" onPress={onOpenMenu} />
     </HeroSurface>
   );

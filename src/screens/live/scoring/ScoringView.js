@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MultiTouchArea } from '../../../components/live/MultiTouchArea';
+import { useLiveValue } from '../../../context/LiveStateContext';
 import { useEventEditor } from '../../../hooks/live/useEventEditor';
 import { useLiveLocks } from '../../../hooks/live/useLiveLocks';
 import { useScoringPad } from '../../../hooks/live/useScoringPad';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { getOpponentLabel } from '../../../models/game';
-import { getPrompt } from '../../../models/live/gamePhase';
 import { TEAM_LINE_KEY } from '../../../models/statLine';
 import { getTeamLabel } from '../../../models/team';
 import { SPACING } from '../../../styles/tokens';
 import { GoalRow } from './GoalRow';
 import { HistoryBar } from './HistoryBar';
-import { LiveStateContext } from './LiveStateContext';
 import { LocationPrompt } from './LocationPrompt';
 import { PenaltyTimers } from './PenaltyTimers';
 import { MAX_PLAYER_PAD_COUNT, PlayerPadsLayout } from './PlayerPadsLayout';
@@ -47,23 +47,22 @@ function PadArea(layoutProps) {
   );
 }
 
-export function ScoringView({ liveState, participants }) {
-  const { session, score, goalkeeperId, redoTarget } = liveState;
-  const { roles, discipline } = session;
+export function ScoringView({ sessionId, participants }) {
   const { game, team, players, playersById } = participants;
+  const roles = useLiveValue(({ session }) => session.roles);
+  const discipline = useLiveValue(({ session }) => session.discipline);
+  const isGameOver = useLiveValue(({ session }) => session.state === 'ended');
+  const goalkeeperId = useLiveValue((liveState) => liveState.goalkeeperId);
   const isWideLayout = useIsWideLayout();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
-  const { padState, padHandlers } = useScoringPad(liveState, participants);
+  const { padState, padHandlers } = useScoringPad(sessionId, participants);
   const { onBack, onToggleClock, onSetClock, onOpenMenu, onStep } = useGameControls(
-    liveState,
+    sessionId,
     participants,
     padHandlers,
   );
-  const editEvent = useEventEditor(session, participants);
+  const editEvent = useEventEditor(sessionId, participants);
   useLiveLocks();
-
-  const prompt = getPrompt(liveState);
-  const isGameOver = session.state === 'ended';
 
   async function handlePressAction(action) {
     padHandlers.onCancelFollowUp();
@@ -71,50 +70,45 @@ export function ScoringView({ liveState, participants }) {
     if ((await editEvent(action)) && !isGameOver) setIsDrawerOpen(false);
   }
 
-  const sessionViewProps = { liveState, participants, onPressAction: handlePressAction };
+  const sessionViewProps = { participants, onPressAction: handlePressAction };
   return (
-    <LiveStateContext value={liveState}>
-      <View style={styles.screen}>
-        <View aria-hidden={isDrawerOpen} collapsable={false} style={styles.controls}>
-          <Scoreboard
-            ourScore={score.ourScore}
-            theirScore={score.theirScore}
-            teamLabel={getTeamLabel(team)}
-            opponentLabel={getOpponentLabel(game)}
-            onBack={onBack}
-            onToggleClock={onToggleClock}
-            onSetClock={onSetClock}
-            onOpenMenu={onOpenMenu}
-          />
-          <StatusStrip step={prompt?.step} message={prompt?.message} onStep={onStep}>
-            <PenaltyTimers playersById={playersById} />
-          </StatusStrip>
-          <GoalRow
-            goalkeeper={playersById[goalkeeperId]}
-            hasDock={needsDock(players)}
-            isTeamSelected={padState.selectedKey === TEAM_LINE_KEY}
-            padHandlers={padHandlers}
-          />
-          <PadArea
-            roles={roles}
-            discipline={discipline}
-            goalkeeperId={goalkeeperId}
-            participants={participants}
-            padState={padState}
-            padHandlers={padHandlers}
-          />
-          <HistoryBar
-            playersById={playersById}
-            redoTarget={redoTarget}
-            onUndo={padHandlers.onUndo}
-            onRedo={padHandlers.onRedo}
-            onOpenTimeline={isWideLayout ? null : () => setIsDrawerOpen(true)}
-          />
-        </View>
-        {isWideLayout && <SidePane {...sessionViewProps} />}
-        {isDrawerOpen && <TimelineDrawer {...sessionViewProps} onClose={() => setIsDrawerOpen(false)} />}
-      </View>
-    </LiveStateContext>
+    <View style={styles.screen}>
+      <MultiTouchArea aria-hidden={isDrawerOpen} style={styles.controls}>
+        <Scoreboard
+          teamLabel={getTeamLabel(team)}
+          opponentLabel={getOpponentLabel(game)}
+          onBack={onBack}
+          onToggleClock={onToggleClock}
+          onSetClock={onSetClock}
+          onOpenMenu={onOpenMenu}
+        />
+        <StatusStrip onStep={onStep}>
+          <PenaltyTimers playersById={playersById} />
+        </StatusStrip>
+        <GoalRow
+          goalkeeper={playersById[goalkeeperId]}
+          hasDock={needsDock(players)}
+          isTeamSelected={padState.selectedKey === TEAM_LINE_KEY}
+          padHandlers={padHandlers}
+        />
+        <PadArea
+          roles={roles}
+          discipline={discipline}
+          goalkeeperId={goalkeeperId}
+          participants={participants}
+          padState={padState}
+          padHandlers={padHandlers}
+        />
+        <HistoryBar
+          playersById={playersById}
+          onUndo={padHandlers.onUndo}
+          onRedo={padHandlers.onRedo}
+          onOpenTimeline={isWideLayout ? null : () => setIsDrawerOpen(true)}
+        />
+      </MultiTouchArea>
+      {isWideLayout && <SidePane {...sessionViewProps} />}
+      {isDrawerOpen && <TimelineDrawer {...sessionViewProps} onClose={() => setIsDrawerOpen(false)} />}
+    </View>
   );
 }
 

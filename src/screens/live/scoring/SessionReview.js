@@ -5,6 +5,7 @@ import { ContinueButton } from '../../../components/live/ContinueButton';
 import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
 import { TimelineList } from '../../../components/live/TimelineList';
 import { HeroCard } from '../../../components/ui/HeroCard';
+import { useLiveState } from '../../../context/LiveStateContext';
 import { formatScore, getOpponentLabel } from '../../../models/game';
 import { CONTENT_MAX_WIDTH_DP, SPACING } from '../../../styles/tokens';
 import { SessionTabs } from './SessionTabs';
@@ -12,7 +13,8 @@ import { SessionTabs } from './SessionTabs';
 const APPLIED_BADGES = [{ label: 'In match stats', tone: 'success' }];
 
 /** The read-only view of an applied session. */
-export function SessionReview({ liveState, participants }) {
+export function SessionReview({ participants }) {
+  const liveState = useLiveState();
   const { game, playersById } = participants;
   const [tab, setTab] = useState('timeline');
   return (

@@ -4,12 +4,14 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
 import { TimelineList } from '../../../components/live/TimelineList';
 import { Typography } from '../../../components/ui/Typography';
+import { useLiveState } from '../../../context/LiveStateContext';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { SPACING } from '../../../styles/tokens';
 
 /** The timeline and the running box score, beside the cards on a tablet. */
-export function SidePane({ liveState, participants, onPressAction }) {
+export function SidePane({ participants, onPressAction }) {
   const styles = useStyles();
+  const liveState = useLiveState();
   // The box score is large, so it renders after the tap has painted. The timeline must not be deferred: FlashList
   // mutates its layout during render, so an interrupted render gives it undefined items.
   const deferredState = useDeferredValue(liveState);

@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { PadButton } from '../../../components/live/PadButton';
 import { Typography } from '../../../components/ui/Typography';
+import { useLiveValue } from '../../../context/LiveStateContext';
 import { useDevice } from '../../../context/ServiceContext';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { getPrompt } from '../../../models/live/gamePhase';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
 
@@ -18,9 +20,11 @@ export const STEP_LABELS = {
  * The provisional banner, with the next step as its button. A prompt appears here and not in a dialog, because a
  * dialog that opens by itself would take a tap that was meant for a stat.
  */
-export function StatusStrip({ step = 'apply', message, onStep, children }) {
+export function StatusStrip({ onStep, children }) {
   const styles = useStyles();
   const { haptics } = useDevice();
+  const step = useLiveValue((liveState) => getPrompt(liveState)?.step ?? 'apply');
+  const message = useLiveValue((liveState) => getPrompt(liveState)?.message);
 
   useAnnouncement(message);
   useEffect(() => {

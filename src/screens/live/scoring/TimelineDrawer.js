@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
 import { TimelineList } from '../../../components/live/TimelineList';
 import { Button } from '../../../components/ui/Button';
+import { useLiveState } from '../../../context/LiveStateContext';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
@@ -26,8 +27,9 @@ function SheetHandle() {
   return <View style={styles.handle} />;
 }
 
-function DrawerContent({ liveState, participants, onPressAction, onClose }) {
+function DrawerContent({ participants, onPressAction, onClose }) {
   const styles = useStyles();
+  const liveState = useLiveState();
   const [tab, setTab] = useState('timeline');
   const SheetScrollView = useBottomSheetScrollableCreator();
   return (

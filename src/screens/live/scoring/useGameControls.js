@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../../context/DialogContext';
+import { useLiveStateGetter } from '../../../context/LiveStateContext';
 import { useClockControls } from '../../../hooks/live/useClockControls';
 import { useLateArrival } from '../../../hooks/live/useLateArrival';
 import { useSessionCommand } from '../../../hooks/live/useSessionCommand';
@@ -8,21 +9,22 @@ import { setShotTracking } from '../../../services/live/liveSessionService';
 import { STEP_LABELS } from './StatusStrip';
 
 /** Stable handlers for the scoreboard, its menu and the status strip. */
-export function useGameControls(liveState, { game, team }, { onPressButton, onCancelFollowUp }) {
-  const { session } = liveState;
+export function useGameControls(sessionId, { game, team }, { onPressButton, onCancelFollowUp }) {
+  const getLiveState = useLiveStateGetter();
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
-  const clock = useClockControls(liveState);
-  const addLateArrival = useLateArrival(session, team);
-  const runCommand = useSessionCommand(session.id);
-  const openApply = () => navigation.navigate('LiveApply', { sessionId: session.id });
+  const clock = useClockControls(sessionId);
+  const addLateArrival = useLateArrival(sessionId, team);
+  const runCommand = useSessionCommand(sessionId);
+  const openApply = () => navigation.navigate('LiveApply', { sessionId });
 
   function toggleShotTracking() {
     onCancelFollowUp();
-    runCommand(setShotTracking, !session.tracksShotLocations);
+    runCommand(setShotTracking, !getLiveState().session.tracksShotLocations);
   }
 
   function openMenu() {
+    const { session } = getLiveState();
     const trackingLabel = session.tracksShotLocations ? 'Stop tracking shot locations' : 'Track shot locations';
     const nextPeriodLabel = session.currentPeriod < session.periods ? STEP_LABELS.nextPeriod : STEP_LABELS.overtime;
     showMenu({
