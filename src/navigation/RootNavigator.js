@@ -18,8 +18,10 @@ function buildNavigationTheme({ scheme, link, page, card, text, edge, danger }) 
   };
 }
 
-const renderScreenLayout = ({ navigation, children }) => (
-  <ScreenContainer onBack={navigation.goBack}>{children}</ScreenContainer>
+const renderScreenLayout = ({ navigation, options, children }) => (
+  <ScreenContainer hidesSaveError={options.showsOwnSaveError} onBack={navigation.goBack}>
+    {children}
+  </ScreenContainer>
 );
 
 export function RootNavigator() {

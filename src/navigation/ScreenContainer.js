@@ -6,7 +6,7 @@ import { StorageNotice } from '../components/layout/StorageNotice';
 import { ScreenFocusContext } from '../context/ScreenFocusContext';
 
 /** Wraps every screen: safe area, keyboard avoidance, storage failures and the error boundary. */
-export function ScreenContainer({ hasTabBar = false, onBack, children }) {
+export function ScreenContainer({ hasTabBar = false, hidesSaveError = false, onBack, children }) {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const padding = {
@@ -20,7 +20,7 @@ export function ScreenContainer({ hasTabBar = false, onBack, children }) {
     <ScreenFocusContext value={isFocused}>
       <View style={[styles.fill, padding]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {isFocused && <StorageNotice />}
+          {isFocused && <StorageNotice hidesSaveError={hidesSaveError} />}
           <CrashBoundary onBack={onBack}>{children}</CrashBoundary>
         </KeyboardAvoidingView>
       </View>

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   pressDialogButton,
+  simulateFullDisk,
   SMALL_PHONE_VIEWPORT,
   TABLET_VIEWPORT,
 } from './support/app';
@@ -101,6 +102,15 @@ for (const [name, viewport, options, expectedControlCount] of [
     expect(boxes.filter(overlapsAnother)).toEqual([]);
   });
 }
+
+test('Sideline: no control moves when a save fails', async ({ page }) => {
+  await openLiveSession(page, { team: { playerCount: 36 } });
+  const boxesBefore = await measureControls(page);
+  await simulateFullDisk(page);
+  await pressButton(page, 'Their goal');
+  await expect(page.getByRole('alert')).toContainText('Not saved yet');
+  expect(await measureControls(page)).toEqual(boxesBefore);
+});
 
 test('Sideline: no control moves after a tap', async ({ page }) => {
   await openLiveSession(page, { team: { playerCount: 36 } });

@@ -9,6 +9,8 @@ import { Button, IconButton } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Notice } from '../ui/Notice';
 
+export const SAVE_ERROR_MESSAGE = 'Not saved yet. Storage may be full. Keep the app open and retry.';
+
 function BlockedJournalNotice({ blockedEntryCount }) {
   const { store } = useServiceContext();
   const { requestConfirmation } = useDialogs();
@@ -45,7 +47,7 @@ function FailedSaveNotice() {
   return (
     <Notice
       tone="danger"
-      message="Not saved yet. Storage may be full. Keep the app open and retry."
+      message={SAVE_ERROR_MESSAGE}
       action={<Button variant="destructive" label="Retry" onPress={() => store.retrySaves()} />}
       style={styles.notice}
     />
@@ -66,10 +68,10 @@ function FailedFoldNotice() {
 }
 
 /** Shown above the focused screen while the store cannot write to the disk. */
-export function StorageNotice() {
+export function StorageNotice({ hidesSaveError }) {
   const { saveError, foldError, blockedEntryCount } = useStoreStatus();
   if (blockedEntryCount > 0) return <BlockedJournalNotice blockedEntryCount={blockedEntryCount} />;
-  if (saveError) return <FailedSaveNotice />;
+  if (saveError && !hidesSaveError) return <FailedSaveNotice />;
   return foldError ? <FailedFoldNotice /> : null;
 }
 

@@ -1,10 +1,13 @@
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
+import { SAVE_ERROR_MESSAGE } from '../../../components/layout/StorageNotice';
 import { PadButton } from '../../../components/live/PadButton';
 import { Typography } from '../../../components/ui/Typography';
 import { useLiveValue } from '../../../context/LiveStateContext';
-import { useDevice } from '../../../context/ServiceContext';
+import { useDevice, useServiceContext } from '../../../context/ServiceContext';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useStoreStatus } from '../../../hooks/useStoreStatus';
 import { getPrompt } from '../../../models/live/gamePhase';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_DP } from '../../../styles/tokens';
@@ -16,20 +19,42 @@ export const STEP_LABELS = {
   endGame: 'End game',
 };
 
-/**
- * The provisional banner, with the next step as its button. A prompt appears here and not in a dialog, because a
- * dialog that opens by itself would take a tap that was meant for a stat.
- */
-export function StatusStrip({ onStep, children }) {
-  const styles = useStyles();
+/** The scorer is watching the field, so a new `message` is spoken and felt. */
+function useWarning(message) {
   const { haptics } = useDevice();
-  const step = useLiveValue((liveState) => getPrompt(liveState)?.step ?? 'apply');
-  const message = useLiveValue((liveState) => getPrompt(liveState)?.message);
-
   useAnnouncement(message);
   useEffect(() => {
     if (message) haptics.playWarning();
   }, [haptics, message]);
+}
+
+function SaveErrorStrip() {
+  const styles = useStyles();
+  const { store } = useServiceContext();
+  useWarning(SAVE_ERROR_MESSAGE);
+  return (
+    <View style={styles.strip}>
+      <View style={[styles.banner, styles.errorBanner]}>
+        <Typography role="alert" variant="smallBold" color="danger" allowFontScaling={false} style={styles.texts}>
+          {SAVE_ERROR_MESSAGE}
+        </Typography>
+      </View>
+      <View style={styles.step}>
+        <PadButton tone="primary" label="Retry" onPress={() => store.retrySaves()} />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * The provisional banner, with the next step as its button. A prompt appears here and not in a dialog, because a
+ * dialog that opens by itself would take a tap that was meant for a stat.
+ */
+function PromptStrip({ onStep, children }) {
+  const styles = useStyles();
+  const step = useLiveValue((liveState) => getPrompt(liveState)?.step ?? 'apply');
+  const message = useLiveValue((liveState) => getPrompt(liveState)?.message);
+  useWarning(message);
 
   // A tied game may also stay a tie.
   const steps = step === 'overtime' ? [step, 'apply'] : [step];
@@ -62,6 +87,19 @@ export function StatusStrip({ onStep, children }) {
   );
 }
 
+/** Also shows a failed save, because the usual notice above the screen would move every control. */
+export function StatusStrip({ onStep, children }) {
+  const navigation = useNavigation();
+  const { saveError } = useStoreStatus();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ showsOwnSaveError: true });
+    return () => navigation.setOptions({ showsOwnSaveError: false });
+  }, [navigation]);
+
+  return saveError ? <SaveErrorStrip /> : <PromptStrip onStep={onStep}>{children}</PromptStrip>;
+}
+
 const useStyles = createThemedStyles((palette) => ({
   strip: { flexDirection: 'row', height: TOUCH_TARGET_DP, gap: SPACING.xs },
   banner: {
@@ -73,6 +111,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.warningSurface,
   },
+  errorBanner: { backgroundColor: palette.dangerSurface },
   texts: { flex: 1 },
   step: { width: 92 },
   narrowStep: { width: 74 },
