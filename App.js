@@ -1,6 +1,6 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DIALOG_COMPONENTS } from './src/components/dialogs/dialogComponents';
-import { FontLoader } from './src/components/layout/FontLoader';
+import { StartupLoader } from './src/components/layout/StartupLoader';
 import { ProStatusSync } from './src/components/pro/ProStatusSync';
 import { DialogProvider } from './src/context/DialogContext';
 import { PaletteProvider } from './src/context/PaletteContext';
@@ -11,14 +11,14 @@ export function App({ device }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServiceProvider device={device}>
-        <PaletteProvider>
-          <FontLoader>
+        <StartupLoader>
+          <PaletteProvider>
             <DialogProvider components={DIALOG_COMPONENTS}>
               <RootNavigator />
             </DialogProvider>
             <ProStatusSync />
-          </FontLoader>
-        </PaletteProvider>
+          </PaletteProvider>
+        </StartupLoader>
       </ServiceProvider>
     </SafeAreaProvider>
   );

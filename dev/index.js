@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { createServiceContext } from '../src/services/createServiceContext';
 import { createPreviewDevice } from './createPreviewDevice';
+import { createWatchPreviewDevice } from './createWatchPreviewDevice';
 import { preventGhostClicks } from './preventGhostClicks';
 import { simulateFontScale } from './simulateFontScale';
 
@@ -17,27 +18,20 @@ async function registerApp(device, element) {
 async function startPhone() {
   const device = createPreviewDevice();
   if (searchParams.has('demo')) {
-    const { seedSampleSeason } = require('./sample/seedSampleSeason');
+    const { seedSampleSeason } = await import('./sample/seedSampleSeason');
     // The app opens its own store, so every sample save must be on disk first.
     await seedSampleSeason(createServiceContext(device));
   }
   registerApp(device, <App device={device} />);
 }
 
-function startWatch() {
-  const { WatchApp } = require('../watch/WatchApp');
-  const { createWatchPreviewDevice } = require('./createWatchPreviewDevice');
-  const { WatchFrame } = require('./WatchFrame');
+async function startWatch() {
+  const { WatchPreview } = await import('./WatchPreview');
   const device = createWatchPreviewDevice();
-  registerApp(
-    device,
-    <WatchFrame requestedDiameter={Number(searchParams.get('size'))}>
-      <WatchApp device={device} />
-    </WatchFrame>,
-  );
+  registerApp(device, <WatchPreview device={device} requestedDiameter={Number(searchParams.get('size'))} />);
 }
 
 preventGhostClicks();
 if (searchParams.has('fontScale')) simulateFontScale(Number(searchParams.get('fontScale')));
-if (searchParams.has('watch')) startWatch();
-else startPhone();
+// With DevTools attached, V8 parses the whole bundle again if a style sheet is created while the bundle is evaluated.
+queueMicrotask(searchParams.has('watch') ? startWatch : startPhone);

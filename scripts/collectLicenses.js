@@ -11,21 +11,29 @@ const unwrapLines = (text) =>
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n');
 
+function readLicenseText(directory) {
+  const fileNames = fs.readdirSync(directory).filter((fileName) => /^licen[sc]e/i.test(fileName));
+  return fileNames.map((fileName) => unwrapLines(fs.readFileSync(path.join(directory, fileName), 'utf8'))).join('\n\n');
+}
+
 function readLicense(directory) {
   const { license, homepage } = JSON.parse(fs.readFileSync(path.join(directory, 'package.json'), 'utf8'));
-  const fileNames = fs.readdirSync(directory).filter((fileName) => /^licen[sc]e/i.test(fileName));
-  const text = fileNames
-    .map((fileName) => unwrapLines(fs.readFileSync(path.join(directory, fileName), 'utf8')))
-    .join('\n\n');
-  return { license, text: text || `Used under the ${license} license. ${homepage ?? ''}`.trim() };
+  return { license, text: readLicenseText(directory) || `Used under the ${license} license. ${homepage ?? ''}`.trim() };
 }
 
 const directoriesByName = findPackages(['ios', 'android'].flatMap((platform) => listBundleSources('phone', platform)));
+const entries = [
+  ...[...directoriesByName.keys()].sort().map((name) => ({ id: name, ...readLicense(directoriesByName.get(name)) })),
+  {
+    id: 'Material Design Icons',
+    license: 'Apache-2.0',
+    text: readLicenseText(path.join(REPOSITORY_ROOT, 'assets/glyphs')),
+  },
+];
 const texts = [];
-const packages = [...directoriesByName.keys()].sort().map((name) => {
-  const { license, text } = readLicense(directoriesByName.get(name));
+const packages = entries.map(({ id, license, text }) => {
   if (!texts.includes(text)) texts.push(text);
-  return { id: name, license, textIndex: texts.indexOf(text) };
+  return { id, license, textIndex: texts.indexOf(text) };
 });
 fs.writeFileSync(
   path.join(REPOSITORY_ROOT, 'assets/licenses.json'),

@@ -9,7 +9,7 @@ export const PaletteContext = createContext(LIGHT_PALETTE);
 
 export function PaletteProvider({ children }) {
   const { systemAppearance } = useDevice();
-  const { value: appearance, isPending } = useAppearance();
+  const { value: appearance } = useAppearance();
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const palette = scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
@@ -19,7 +19,6 @@ export function PaletteProvider({ children }) {
     systemAppearance.setBackgroundColor(palette.page);
   }, [systemAppearance, appearance, palette]);
 
-  if (isPending) return null;
   return (
     <PaletteContext value={palette}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -7,7 +7,7 @@ import { scheduleIdleFolds } from '../services/store/scheduleIdleFolds';
 
 const ServiceContext = createContext(null);
 
-const FIRST_SCREEN_COLLECTIONS = ['games', 'players', 'teams'];
+const FIRST_SCREEN_COLLECTIONS = ['games', 'players', 'teams', 'liveSessions'];
 
 function startServices(device) {
   const context = createServiceContext(device);

@@ -26,12 +26,11 @@ export class Store {
 
   /** Resolves to `{ [name]: Collection }`, loading each collection on first use. */
   async readCollections(names) {
-    const collections = {};
-    for (const name of names) {
-      const state = this.statesByName.get(name) ?? (await this.enqueueFileTask(() => this.loadState(name)));
-      collections[name] = state.collection;
-    }
-    return collections;
+    const loadedStates = names.map((name) => this.statesByName.get(name));
+    const states = loadedStates.every(Boolean)
+      ? loadedStates
+      : await this.enqueueFileTask(() => this.loadStates(names));
+    return Object.fromEntries(states.map(({ name, collection }) => [name, collection]));
   }
 
   /**
@@ -139,6 +138,15 @@ export class Store {
       this.updateStatus('blockedEntryCount', this.journal.blockedNumbers.length);
     }
     return this.journal;
+  }
+
+  async loadStates(names) {
+    await this.openJournal();
+    // Every load must finish inside the file queue, so a failure is thrown only after the others have settled.
+    const results = await Promise.allSettled(names.map((name) => this.loadState(name)));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    return results.map((result) => result.value);
   }
 
   async loadState(name) {
