@@ -64,6 +64,22 @@ test('Acceptance 5: goal, undo and redo leave a score of 1 and one goal in the t
   await expect(getTimelineRows(page)).toHaveAccessibleName('Q1 12:00, Goal, #22 Grant');
 });
 
+test('Sideline: opening a long timeline mounts only the rows near the top', async ({ page }) => {
+  await openLiveSession(page, {}, async (context, ids) => {
+    for (let index = 0; index < 150; index += 1) await seedGoal(context, ids);
+  });
+  const peak = await page.evaluateHandle(() => {
+    const result = { rowCount: 0 };
+    const countRows = () => document.querySelectorAll('[aria-label$="Goal, #22 Grant"]').length;
+    const observer = new MutationObserver(() => (result.rowCount = Math.max(result.rowCount, countRows())));
+    observer.observe(document.body, { subtree: true, childList: true });
+    return result;
+  });
+  await pressButton(page, 'Timeline');
+  await expect(getTimelineRows(page).first()).toBeInViewport();
+  expect((await peak.jsonValue()).rowCount).toBeLessThan(50);
+});
+
 test('Sideline: 50 taps in one burst are all there, in order, after a reload', async ({ page }) => {
   await openLiveSession(page);
   await chooseRadio(page, '#22 Grant');

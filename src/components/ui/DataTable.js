@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { TOUCH_TARGET_DP } from '../../styles/tokens';
@@ -47,6 +47,16 @@ function HeaderCell({ column, sort, onSort, style }) {
     </View>
   );
 }
+
+// A table has hundreds of cells, of which a new row set or a new width changes few.
+const BodyCell = memo(function BodyCell({ text, label, isBold, width }) {
+  const styles = useStyles();
+  return (
+    <Typography role="cell" aria-label={label} variant={isBold ? 'smallBold' : 'small'} style={[styles.cellText, { width }]}>
+      {text}
+    </Typography>
+  );
+});
 
 /** Widens the columns that fit so that they fill `availableWidth`: a half-visible 11 would read as 1. */
 function fitColumns(widths, availableWidth) {
@@ -141,15 +151,13 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
           {rows.map((row) => (
             <View key={row.key} role="row" aria-label={row.label} style={[styles.row, styles.bodyRow, rowSize]}>
               {columns.map((column, index) => (
-                <Typography
+                <BodyCell
                   key={column.key}
-                  role="cell"
-                  aria-label={describeCell(row, column, index)}
-                  variant={row.isTotal || column.isTotal ? 'smallBold' : 'small'}
-                  style={[styles.cellText, cellSizes[index]]}
-                >
-                  {row.cells[index]}
-                </Typography>
+                  text={row.cells[index]}
+                  label={describeCell(row, column, index)}
+                  isBold={row.isTotal || column.isTotal}
+                  width={cellSizes[index].width}
+                />
               ))}
             </View>
           ))}

@@ -21,10 +21,9 @@ async function waitForStableDom() {
   observer.disconnect();
 }
 
-function runStep(page, step) {
-  if (typeof step === 'function') return step(page);
-  return page.getByLabel(step, { exact: true }).and(page.locator(PRESSABLE_SELECTOR)).first().click();
-}
+export const getControl = (page, name) => page.getByLabel(name, { exact: true }).and(page.locator(PRESSABLE_SELECTOR)).first();
+
+const runStep = (page, step) => (typeof step === 'function' ? step(page) : getControl(page, step).click());
 
 /** Visits each state of `area` (see SCREEN_AREAS), and collects the messages that `listViolations()` resolves to. */
 export async function walkScreens(page, area, { fontScale, listViolations }) {

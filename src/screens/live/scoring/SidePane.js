@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
@@ -8,12 +8,24 @@ import { useLiveState } from '../../../context/LiveStateContext';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { SPACING } from '../../../styles/tokens';
 
+/**
+ * Follows `value` one task later. Unlike useDeferredValue, the render cannot be interrupted: FlashList mutates its
+ * layout during render, so an interrupted render gives it undefined items.
+ */
+function useDelayedValue(value) {
+  const [delayedValue, setDelayedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDelayedValue(value));
+    return () => clearTimeout(timer);
+  }, [value]);
+  return delayedValue;
+}
+
 /** The timeline and the running box score, beside the cards on a tablet. */
 export function SidePane({ participants, onPressAction }) {
   const styles = useStyles();
-  const liveState = useLiveState();
-  // The box score is large, so it renders after the tap has painted. The timeline must not be deferred: FlashList
-  // mutates its layout during render, so an interrupted render gives it undefined items.
+  // The pad shows a tap first, then the timeline, then the large box score.
+  const liveState = useDelayedValue(useLiveState());
   const deferredState = useDeferredValue(liveState);
   return (
     <View style={styles.pane}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LiveBoxScore } from '../../../components/live/LiveBoxScore';
 import { TimelineList } from '../../../components/live/TimelineList';
@@ -32,8 +32,10 @@ function DrawerContent({ participants, onPressAction, onClose }) {
   const liveState = useLiveState();
   const [tab, setTab] = useState('timeline');
   const SheetScrollView = useBottomSheetScrollableCreator();
+  // The sheet gives its content a height only after the first layout, in which an unbounded list mounts every row.
+  const maxHeight = useWindowDimensions().height;
   return (
-    <>
+    <View style={[styles.content, { maxHeight }]}>
       <View style={styles.bar}>
         <SessionTabs value={tab} onChange={setTab} />
       </View>
@@ -52,7 +54,7 @@ function DrawerContent({ participants, onPressAction, onClose }) {
       <View style={styles.bar}>
         <Button variant="secondary" label="Back to scoring" onPress={onClose} />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -105,6 +107,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.inputEdge,
   },
+  content: { flex: 1 },
   bar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   boxScore: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));
