@@ -36,7 +36,8 @@ export const isShutout = (line) => getSecondsInGoal(line) > 0 && line.goalsAllow
 export function sumCounters(lines) {
   const totals = { ...ZERO_COUNTERS };
   for (const line of lines) {
-    for (const key of STAT_KEYS) totals[key] += line[key];
+    // Most counters are zero, and the comparison is cheaper than the addition.
+    for (const key of STAT_KEYS) if (line[key] !== 0) totals[key] += line[key];
   }
   return Object.assign(totals, splitSeconds(getSecondsInGoal(totals)));
 }

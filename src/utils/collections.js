@@ -1,5 +1,11 @@
 export const keyById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
+export function mapRecordsById(records) {
+  const recordsById = new Map();
+  for (const record of records) recordsById.set(record.id, record);
+  return recordsById;
+}
+
 /** Returns a Map from `getKey(item)` to the items with that key. */
 export function groupBy(items, getKey) {
   const groups = new Map();

@@ -255,4 +255,13 @@ describe('the preview', () => {
     const backup = await readChangedBackup();
     expect(await previewImport(local, backup)).toEqual(await importBackup(local, backup));
   });
+
+  test('an edit that is saved after it is not overwritten by the import', async () => {
+    await savePlayer(remote, { id: 'grant', notes: 'From the backup' });
+    const backup = await readBackup(createTextDocument(await exportBackupText(remote)));
+    await previewImport(local, backup);
+    await savePlayer(advanceClock(local), { id: 'grant', notes: 'After the preview' });
+    await importBackup(local, backup);
+    expect((await getRecord('players', 'grant')).notes).toBe('After the preview');
+  });
 });

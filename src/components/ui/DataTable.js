@@ -52,7 +52,12 @@ function HeaderCell({ column, sort, onSort, style }) {
 const BodyCell = memo(function BodyCell({ text, label, isBold, width }) {
   const styles = useStyles();
   return (
-    <Typography role="cell" aria-label={label} variant={isBold ? 'smallBold' : 'small'} style={[styles.cellText, { width }]}>
+    <Typography
+      role="cell"
+      aria-label={label}
+      variant={isBold ? 'smallBold' : 'small'}
+      style={[styles.cellText, { width }]}
+    >
       {text}
     </Typography>
   );

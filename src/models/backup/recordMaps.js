@@ -1,4 +1,4 @@
-import { groupBy, isEmptyObject, pickChangedFields } from '../../utils/collections';
+import { groupBy, isEmptyObject, mapRecordsById, pickChangedFields } from '../../utils/collections';
 
 // A merge works on three datasets: `local`, `incoming` and `merged`. Each is `{ [collectionName]: Map }`, from id to
 // record. A merged record that is the same object as the local one is unchanged.
@@ -6,8 +6,7 @@ import { groupBy, isEmptyObject, pickChangedFields } from '../../utils/collectio
 export const mapCollections = (collections, transform) =>
   Object.fromEntries(Object.entries(collections).map(([name, value]) => [name, transform(value, name)]));
 
-export const createDataset = (recordsByCollection) =>
-  mapCollections(recordsByCollection, (records) => new Map(records.map((record) => [record.id, record])));
+export const createDataset = (recordsByCollection) => mapCollections(recordsByCollection, mapRecordsById);
 
 /** Returns `listRecords(value)`, which lists the records of `recordsById` whose `field` equals `value`. */
 export function createLookup(recordsById, field) {

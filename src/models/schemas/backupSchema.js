@@ -17,8 +17,12 @@ import { teamSchema } from './teamSchema';
 const requireDerivedLineId = (schema) =>
   schema.refine((line) => line.id === getStatLineId(line.gameId, line.playerId), { path: ['id'] });
 
+// A backup holds up to hundreds of thousands of records, which a compiled schema parses several times faster.
+const compileSchemas = (schemasByName) =>
+  Object.fromEntries(Object.entries(schemasByName).map(([name, schema]) => [name, z.compile(schema)]));
+
 /** The schema of each collection's records. */
-export const RECORD_SCHEMAS = {
+export const RECORD_SCHEMAS = compileSchemas({
   players: playerSchema,
   teams: teamSchema,
   games: gameSchema,
@@ -31,11 +35,11 @@ export const RECORD_SCHEMAS = {
   contacts: contactSchema,
   contactLinks: contactLinkSchema,
   awards: awardSchema,
-};
+});
 
 /** Replaces RECORD_SCHEMAS.statLines for a line of a saved game, which must also satisfy the counter rules. */
-export const savedStatLineSchema = requireDerivedLineId(
-  statLineInputSchema.safeExtend({ ...recordShape, gameId: idSchema }),
+export const savedStatLineSchema = z.compile(
+  requireDerivedLineId(statLineInputSchema.safeExtend({ ...recordShape, gameId: idSchema })),
 );
 
 // A search for one invalid character, because a pattern that matches megabytes can overflow the regex engine's stack.

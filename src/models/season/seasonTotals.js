@@ -15,15 +15,14 @@ export const SEASON_SHUTOUTS_FIGURE = { ...FIGURES.shutouts, formatValue: format
 export function computeSeasonTotals(entries, keptGameIds) {
   const lines = entries.flatMap((entry) => entry.lines);
   const playedGames = entries.filter((entry) => entry.isPlayed).map((entry) => entry.game);
-  return {
-    ...computeTotals(lines, keptGameIds),
-    ...sumInfractions(entries.flatMap((entry) => entry.infractions)),
+  const infractions = entries.flatMap((entry) => entry.infractions);
+  return Object.assign(computeTotals(lines, keptGameIds), sumInfractions(infractions), {
     gamesPlayed: playedGames.length,
     record: computeWinLossRecord(playedGames),
     shutouts: entries.filter((entry) => entry.isShutout).length,
     fullShutouts: entries.filter((entry) => entry.isFullShutout).length,
     roles: [...new Set(lines.map((line) => line.role))],
-  };
+  });
 }
 
 /** Lists `{ key, totals }` for each distinct `getKey(entry)`, in order of first appearance. */

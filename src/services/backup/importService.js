@@ -8,11 +8,22 @@ import { createProgressCounter } from './batching';
 
 const getTemporaryName = (imageName) => `${imageName}.tmp`;
 
-const planMerge = (collections, backup) =>
-  buildMergePlan(
-    mapCollections(collections, (collection) => collection.listAll()),
-    backup.collections,
-  );
+const mergesByBackup = new WeakMap();
+
+const hasSameItems = (left, right) =>
+  left.length === right.length && left.every((item, index) => item === right[index]);
+
+/** The save reuses the preview's plan, unless a record has changed since. */
+function planMerge(collections, backup) {
+  const localRecords = mapCollections(collections, (collection) => collection.listAll());
+  const previous = mergesByBackup.get(backup);
+  if (previous && COLLECTION_NAMES.every((name) => hasSameItems(previous.localRecords[name], localRecords[name]))) {
+    return previous.plan;
+  }
+  const plan = buildMergePlan(localRecords, backup.collections);
+  mergesByBackup.set(backup, { localRecords, plan });
+  return plan;
+}
 
 const collectImageNames = (listRecords) => new Set(IMAGE_COLLECTION_NAMES.flatMap(listRecords).flatMap(listImageNames));
 

@@ -1,14 +1,21 @@
+import { groupBy, mapRecordsById } from '../../utils/collections';
+
 function addToIndex(index, key, record) {
-  if (!index.has(key)) index.set(key, new Map());
-  index.get(key).set(record.id, record);
+  if (index.has(key)) index.get(key).push(record);
+  else index.set(key, [record]);
+}
+
+/** Replaces `record` in its group by `replacements`, which may be none. */
+function replaceInIndex(index, key, record, ...replacements) {
+  const records = index.get(key);
+  records.splice(records.indexOf(record), 1, ...replacements);
 }
 
 /** The in-memory records of one collection. Records are immutable: a change replaces the object. */
 export class Collection {
   constructor(records) {
-    this.recordsById = new Map();
+    this.recordsById = mapRecordsById(records);
     this.indexesByField = new Map();
-    for (const record of records) this.recordsById.set(record.id, record);
   }
 
   getById(id) {
@@ -22,11 +29,12 @@ export class Collection {
   /** Lists the records whose `field` equals `value`. The index is built on first use and then kept current. */
   listBy(field, value) {
     if (!this.indexesByField.has(field)) {
-      const index = new Map();
-      for (const record of this.recordsById.values()) addToIndex(index, record[field], record);
-      this.indexesByField.set(field, index);
+      this.indexesByField.set(
+        field,
+        groupBy(this.listAll(), (record) => record[field]),
+      );
     }
-    return [...(this.indexesByField.get(field).get(value)?.values() ?? [])];
+    return [...(this.indexesByField.get(field).get(value) ?? [])];
   }
 
   /** Applies this collection's part of a journal entry. Only the store calls it. */
@@ -47,8 +55,12 @@ export class Collection {
     const previous = this.getById(record.id);
     this.recordsById.set(record.id, record);
     for (const [field, index] of this.indexesByField) {
-      if (previous && previous[field] !== record[field]) index.get(previous[field]).delete(record.id);
-      addToIndex(index, record[field], record);
+      if (previous && previous[field] === record[field]) {
+        replaceInIndex(index, record[field], previous, record);
+      } else {
+        if (previous) replaceInIndex(index, previous[field], previous);
+        addToIndex(index, record[field], record);
+      }
     }
   }
 
@@ -56,6 +68,6 @@ export class Collection {
     const record = this.getById(id);
     if (!record) return;
     this.recordsById.delete(id);
-    for (const [field, index] of this.indexesByField) index.get(record[field]).delete(id);
+    for (const [field, index] of this.indexesByField) replaceInIndex(index, record[field], record);
   }
 }

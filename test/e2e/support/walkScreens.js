@@ -21,7 +21,8 @@ async function waitForStableDom() {
   observer.disconnect();
 }
 
-export const getControl = (page, name) => page.getByLabel(name, { exact: true }).and(page.locator(PRESSABLE_SELECTOR)).first();
+export const getControl = (page, name) =>
+  page.getByLabel(name, { exact: true }).and(page.locator(PRESSABLE_SELECTOR)).first();
 
 const runStep = (page, step) => (typeof step === 'function' ? step(page) : getControl(page, step).click());
 
