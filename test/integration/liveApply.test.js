@@ -62,6 +62,13 @@ describe('Apply', () => {
     expect(lines.filter((line) => line.didNotPlay).map((line) => line.playerId)).toEqual(['shaw']);
   });
 
+  test('does not mark a player with only a penalty as did not play', async () => {
+    const live = await createLiveDriver();
+    await live.recordAction('penalty', 'patel');
+    await live.applySession({ didNotPlayIds: ['patel'] });
+    expect((await live.getSavedLine('patel')).didNotPlay).toBe(false);
+  });
+
   test('makes the session read-only', async () => {
     const live = await createSessionWithTwoGoals();
     await live.applySession();

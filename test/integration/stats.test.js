@@ -47,6 +47,29 @@ describe('games that count', () => {
   });
 });
 
+describe('the goalkeepers’ total of games played', () => {
+  const goalkeeperLine = { role: 'goalkeeper', minutes: 48 };
+
+  test('leaves out a game with no goalkeeper', async () => {
+    const stats = await loadSeasonStats([
+      { lines: [{ ...goalkeeperLine, playerId: 'reyes' }] },
+      { lines: [{ ...goalkeeperLine, playerId: 'shaw' }] },
+      { lines: [{ playerId: 'grant' }] },
+    ]);
+    expect(readTableRow(buildStatSheet(stats).goalkeepers, 'Total').gamesPlayed).toBe('2');
+  });
+
+  test('leaves a season in the field out of a career', async () => {
+    const games = [
+      { season: '2025', lines: [{ role: 'field', playerId: 'reyes' }] },
+      { season: '2026', lines: [{ ...goalkeeperLine, playerId: 'reyes' }] },
+      { season: '2027', lines: [{ ...goalkeeperLine, playerId: 'reyes' }] },
+    ];
+    const stats = await loadSeasonStats(games, { playerId: 'reyes' });
+    expect(readTableRow(buildCareer(stats).goalkeepers, 'Career').gamesPlayed).toBe('2');
+  });
+});
+
 describe('stat sheet', () => {
   test('a percentage is a ratio of sums', async () => {
     const stats = await loadSeasonStats([1, 9].map((shots) => ({ lines: [{ playerId: 'grant', goals: 1, shots }] })));

@@ -1,5 +1,6 @@
 import { FIGURES } from '../figures';
 import { hasScore } from '../game';
+import { isOurInfraction } from '../gameEvent';
 import { statLineInputSchema } from '../schemas/statLineSchema';
 import { createStatLine, hasAnyCounter, hasGoalkeeperCounters, splitSeconds, sumCounters } from '../statLine';
 import { STAT_KEYS } from '../stats';
@@ -7,12 +8,12 @@ import { getFieldErrors } from '../validation';
 import { listLiveEvents, listLiveLines } from './liveRecords';
 import { computeLiveScore } from './liveTotals';
 
-function planLine(liveLine, savedLines, { secondsInGoal = {}, didNotPlayIds = [] }) {
+function planLine(liveLine, { savedLines, infractions }, { secondsInGoal = {}, didNotPlayIds = [] }) {
   const { playerId } = liveLine;
   const saved = savedLines.find((line) => line.playerId === playerId) ?? createStatLine(liveLine);
   const live = playerId in secondsInGoal ? { ...liveLine, ...splitSeconds(secondsInGoal[playerId]) } : liveLine;
   const counters = sumCounters([saved, live]);
-  const isEmpty = !hasAnyCounter(counters);
+  const isEmpty = !hasAnyCounter(counters) && !infractions.some((event) => event.playerId === playerId);
   const result = {
     ...saved,
     ...counters,
@@ -38,14 +39,16 @@ export function buildApplyPlan({ game, session, savedLines, activeActions }, cho
   const isStartingScore = game.ourScore === session.startOur && game.theirScore === session.startTheir;
   const isUntrackedAndEmpty = (line) =>
     line.playerId !== null && !session.trackedPlayerIds.includes(line.playerId) && !hasAnyCounter(line);
+  const events = listLiveEvents(session, activeActions);
+  const records = { savedLines, infractions: events.filter(isOurInfraction) };
   return {
-    lines: listLiveLines(session, activeActions).map((liveLine) => planLine(liveLine, savedLines, choices)),
+    lines: listLiveLines(session, activeActions).map((liveLine) => planLine(liveLine, records, choices)),
     untrackedLines: savedLines
       .filter(isUntrackedAndEmpty)
-      .map((line) => planLine(createStatLine(line), savedLines, choices)),
+      .map((line) => planLine(createStatLine(line), records, choices)),
     liveScore: computeLiveScore(session, activeActions),
     replaceScore: choices.replaceScore ?? (!hasScore(game) || isStartingScore),
-    events: listLiveEvents(session, activeActions),
+    events,
   };
 }
 

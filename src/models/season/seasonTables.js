@@ -34,14 +34,16 @@ export function buildTable(columns, rows, totalRow) {
   return { columns, rows: (totalRow && rows.length > 1 ? [...rows, totalRow] : rows).map(addCells) };
 }
 
-function buildTables({ firstColumn, rows, totals, totalLabel = 'Total' }) {
+/** `gamesInGoal` is the goalkeepers' total of games played, which leaves out the games that none of them played. */
+function buildTables({ firstColumn, rows, totals, gamesInGoal, totalLabel = 'Total' }) {
   const totalRow = { key: 'total', label: totalLabel, isTotal: true, totals };
+  const goalkeeperTotalRow = { ...totalRow, totals: { ...totals, gamesPlayed: gamesInGoal } };
   const fieldColumns = [firstColumn, ...listFieldColumns(totals), ...(totals.penalties > 0 ? PENALTY_COLUMNS : [])];
   const fieldRows = rows.filter((row) => hasFieldStats(row.totals));
   const goalkeeperRows = rows.filter((row) => hasGoalkeeperStats(row.totals));
   return {
     field: buildTable(fieldColumns, fieldRows, totalRow),
-    goalkeepers: buildTable([firstColumn, ...SEASON_GOALKEEPER_COLUMNS], goalkeeperRows, totalRow),
+    goalkeepers: buildTable([firstColumn, ...SEASON_GOALKEEPER_COLUMNS], goalkeeperRows, goalkeeperTotalRow),
   };
 }
 
@@ -66,7 +68,12 @@ export function buildStatSheet(stats) {
       isTeamLine: true,
       totals: { ...totals, gamesPlayed: null },
     }));
-  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows: [...playerRows, ...teamRows], totals: stats.totals });
+  const goalkeeperIds = new Set(playerRows.filter((row) => hasGoalkeeperStats(row.totals)).map((row) => row.key));
+  const gamesInGoal = stats.entries.filter(({ lines }) =>
+    lines.some((line) => goalkeeperIds.has(line.playerId)),
+  ).length;
+  const rows = [...playerRows, ...teamRows];
+  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows, totals: stats.totals, gamesInGoal });
 }
 
 /** Lists `{ key, game, dateLabel, label, totals }` per game of `stats`, oldest first. */
@@ -101,7 +108,10 @@ export function buildCareer({ entries, keptGameIds, totals }) {
     label: group.key,
     totals: group.totals,
   }));
-  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows, totals, totalLabel: 'Career' });
+  const gamesInGoal = rows
+    .filter((row) => hasGoalkeeperStats(row.totals))
+    .reduce((sum, row) => sum + row.totals.gamesPlayed, 0);
+  return buildTables({ firstColumn: GAMES_PLAYED_COLUMN, rows, totals, gamesInGoal, totalLabel: 'Career' });
 }
 
 /** Sorts `rows` by `column`. Equal rows keep their order, and rows with no value come last in both directions. */

@@ -84,7 +84,7 @@ export function ApplyPreview({ source, isApplying, onApply, onEndGame }) {
         <Panel isCompact>
           <SwitchRow
             label={`Set the game’s score to ${formatScore(plan.liveScore)}`}
-            description={`It is saved as ${formatScore(game)}.`}
+            description={`Replaces the saved score of ${formatScore(game)}.`}
             value={plan.replaceScore}
             onChange={(replaceScore) => updateChoices({ replaceScore })}
           />
