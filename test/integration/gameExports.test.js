@@ -1,6 +1,6 @@
 import { deleteGame, saveGame } from '../../src/services/gameService';
 import { getImagePath } from '../../src/services/imageFiles';
-import { savePlayer } from '../../src/services/playerService';
+import { deletePlayer, savePlayer } from '../../src/services/playerService';
 import { findReportNotes, shareGameReport } from '../../src/services/reports/gameReport';
 import { shareGameSummary } from '../../src/services/reports/gameSummary';
 import { shareMaxPrepsFile } from '../../src/services/reports/maxPreps';
@@ -36,8 +36,8 @@ async function exportSummary(gameId = REPORTED_GAME_ID) {
   return context.device.sharing.sharedTexts.at(-1).split('\n');
 }
 
-async function exportMaxPrepsRows() {
-  await shareMaxPrepsFile(context, REPORTED_GAME_ID);
+async function exportMaxPrepsRows(confirmOmission) {
+  await shareMaxPrepsFile(context, REPORTED_GAME_ID, confirmOmission);
   return getLastSharedFile(context).text.trimEnd().split('\n');
 }
 
@@ -187,6 +187,25 @@ describe('the MaxPreps file', () => {
     await savePlayer(context, { id: 'patel', jerseyText });
     await expect(exportMaxPrepsRows()).rejects.toThrow(expectedMessage);
     expect(context.device.cacheFiles.contents.size).toBe(0);
+  });
+
+  describe.each(['', '22'])('with a deleted player whose jersey is "%s"', (jerseyText) => {
+    beforeEach(async () => {
+      await savePlayer(context, { id: 'patel', jerseyText });
+      await deletePlayer(context, 'patel');
+    });
+
+    test('omits that player once the user agrees', async () => {
+      const confirmOmission = jest.fn(async () => true);
+      const rows = await exportMaxPrepsRows(confirmOmission);
+      expect(confirmOmission).toHaveBeenCalledWith(['Dev Patel']);
+      expect(rows.map((row) => row.split('|')[0])).toEqual(['Jersey', '1', '18', '22']);
+    });
+
+    test('is not written if the user declines', async () => {
+      await shareMaxPrepsFile(context, REPORTED_GAME_ID, async () => false);
+      expect(context.device.cacheFiles.contents.size).toBe(0);
+    });
   });
 
   test('needs no jersey for a player who did not play', async () => {

@@ -11,12 +11,19 @@ import { ReportNotesDialog } from './ReportNotesDialog';
 
 export function GameReportButtons({ gameId }) {
   const context = useServiceContext();
-  const { showDialog } = useDialogs();
+  const { showDialog, requestConfirmation } = useDialogs();
   const [createReport, isCreatingReport] = useAsyncAction(async () => {
     const notes = await findReportNotes(context, gameId);
     const noteChoices = notes.hasGameNotes || notes.hasLineNotes ? await showDialog(ReportNotesDialog, notes) : {};
     if (noteChoices) await shareGameReport(context, gameId, noteChoices);
   });
+
+  const confirmOmission = (names) =>
+    requestConfirmation({
+      title: 'Leave out deleted players?',
+      message: `MaxPreps matches players by jersey number, and these have none of their own. Their stats will not be in the file.\n\n${names.join('\n')}`,
+      confirmLabel: 'Leave out',
+    });
 
   const shareItems = [
     {
@@ -29,7 +36,7 @@ export function GameReportButtons({ gameId }) {
       icon: 'table',
       label: 'MaxPreps file',
       description: 'Player stats by jersey number, as a .txt file',
-      onSelect: () => shareMaxPrepsFile(context, gameId),
+      onSelect: () => shareMaxPrepsFile(context, gameId, confirmOmission),
     },
   ];
   return (

@@ -47,11 +47,22 @@ function validateJerseys(players) {
   );
 }
 
-export async function shareMaxPrepsFile(context, gameId) {
+/** Lists the deleted players whose jersey is blank or shared. The user can no longer give them a number. */
+function listUnmatchablePlayers(players) {
+  const hasOwnJersey = (player) =>
+    player.jerseyText !== '' && players.every((other) => other === player || other.jerseyText !== player.jerseyText);
+  return players.filter((player) => player.deleted && !hasOwnJersey(player));
+}
+
+/** `confirmOmission(names)` resolves to whether the deleted players that cannot be matched may be left out. */
+export async function shareMaxPrepsFile(context, gameId, confirmOmission) {
   const detail = await loadReportedGame(context, gameId);
-  const rows = listPlayerRows(detail);
+  const allRows = listPlayerRows(detail);
+  const omittedPlayers = listUnmatchablePlayers(allRows.map((row) => row.player));
+  const rows = allRows.filter((row) => !omittedPlayers.includes(row.player));
   if (rows.length === 0) throw new ValidationError('This game has no player stats to export yet.');
   validateJerseys(rows.map((row) => row.player));
+  if (omittedPlayers.length > 0 && !(await confirmOmission(omittedPlayers.map(formatFullName)))) return;
 
   const fields = STAT_FIELDS.filter((field) => field.getValue(rows[0].totals) !== null);
   const records = [
