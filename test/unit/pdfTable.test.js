@@ -36,7 +36,11 @@ test('each block repeats the header', () => {
 });
 
 test('rows whose text wraps make shorter blocks', () => {
-  expect(renderBlocks({ rowCount: 30, labelPrefix: 'Maximiliana Featherstonehaugh' })).toHaveLength(2);
+  expect(renderBlocks({ rowCount: 30, columnCount: 20, labelPrefix: 'Maximiliana Featherstonehaugh' })).toHaveLength(2);
+});
+
+test('long labels that fit their column do not split a table', () => {
+  expect(renderBlocks({ rowCount: 30, labelPrefix: 'Maximiliana Featherstonehaugh' })).toHaveLength(1);
 });
 
 test('the legend follows the last block only', () => {

@@ -24,7 +24,7 @@ function measureColumn(texts, { isText }) {
 
 /**
  * Sizes each column in proportion to its longest text, and reduces the font until they all fit `widthPt`. The first
- * of `fractions` belongs to the label column.
+ * of `fractions` and of `lineLengths` belongs to the label column.
  */
 function fitColumns({ columns, rows }, { rowHeading, widthPt, maxFontSizePt }) {
   const lengths = [
@@ -34,23 +34,29 @@ function fitColumns({ columns, rows }, { rowHeading, widthPt, maxFontSizePt }) {
     ),
   ];
   const totalLength = lengths.reduce((sum, length) => sum + length, 0);
-  return {
-    fractions: lengths.map((length) => length / totalLength),
-    fontSizePt: Math.min(maxFontSizePt, widthPt / (totalLength * CHARACTER_WIDTH_EM)),
-  };
+  const fractions = lengths.map((length) => length / totalLength);
+  const fontSizePt = Math.min(maxFontSizePt, widthPt / (totalLength * CHARACTER_WIDTH_EM));
+  const rowLength = widthPt / (fontSizePt * CHARACTER_WIDTH_EM);
+  const lineLengths = fractions.map((fraction) =>
+    Math.max(MAX_TEXT_LENGTH, fraction * rowLength - TEXT_PADDING_LENGTH),
+  );
+  return { fractions, lineLengths, fontSizePt };
 }
 
-function estimateLineCount(row) {
-  const lengths = [row.label, ...row.cells].map((text) => String(text).length);
-  return Math.ceil(Math.max(1, ...lengths) / MAX_TEXT_LENGTH);
+/** `lineLengths` holds the number of characters that fit on one line of each column. */
+function estimateLineCount(row, lineLengths) {
+  const lineCounts = [row.label, ...row.cells].map((text, index) =>
+    Math.ceil(String(text).length / lineLengths[index]),
+  );
+  return Math.max(1, ...lineCounts);
 }
 
 /**
  * WebKit, which prints on iOS, neither repeats a table's header nor keeps its rows whole. A long table is therefore
  * split into blocks of near-equal height, each with its own header and short enough to stay on one page.
  */
-function splitRows(rows, blockLineCount) {
-  const lineCounts = rows.map(estimateLineCount);
+function splitRows(rows, lineLengths, blockLineCount) {
+  const lineCounts = rows.map((row) => estimateLineCount(row, lineLengths));
   const totalLineCount = lineCounts.reduce((sum, lineCount) => sum + lineCount, 0);
   const blocks = Array.from({ length: Math.ceil(totalLineCount / blockLineCount) }, () => []);
   let lineIndex = 0;
@@ -105,12 +111,12 @@ export function renderTable(table, options = {}) {
     blockLineCount = DEFAULT_BLOCK_LINE_COUNT,
   } = options;
   const { columns, rows } = table;
-  const { fractions, fontSizePt } = fitColumns(table, { rowHeading, widthPt, maxFontSizePt });
+  const { fractions, lineLengths, fontSizePt } = fitColumns(table, { rowHeading, widthPt, maxFontSizePt });
   const columnWidths = fractions.map((fraction) => markup`<col style="width: ${(fraction * 100).toFixed(2)}%">`);
   const headings = columns.map(
     (column) => markup`<th scope="col" class="${getColumnClass(column)}">${column.abbreviation}</th>`,
   );
-  return splitRows(rows, blockLineCount).map(
+  return splitRows(rows, lineLengths, blockLineCount).map(
     (blockRows, index, blocks) => markup`<div class="unsplit">
       ${index === 0 && title && markup`<h2>${title}</h2>`}
       <table style="font-size: ${fontSizePt.toFixed(1)}pt">
