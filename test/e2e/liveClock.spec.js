@@ -51,6 +51,7 @@ test('Sideline: the end of a period prompts for the next', async ({ page }) => {
 test('Sideline: a period advanced by mistake can be taken back', async ({ page }) => {
   await openSessionAt(page, { period: 1, elapsedSec: 200 });
   await chooseMenuItem(page, 'Next period');
+  await pressDialogButton(page, 'End Q1');
   await setGameClock(page, 'Q1', '8:40');
   await expect(getButton(page, 'Start clock, Q1 8:40')).toBeVisible();
 });
@@ -81,6 +82,7 @@ test('Sideline: a penalty counts down on the game clock, across periods', async 
   await openSessionAt(page, { period: 1, elapsedSec: 700 });
   await recordStats(page, '#22 Grant', 'Penalty', '1 minute');
   await chooseMenuItem(page, 'Next period');
+  await pressDialogButton(page, 'End Q1');
   await expect(getButton(page, 'Penalties: #22 0:40')).toBeVisible();
   await pressButton(page, /^Start clock/);
   await setSecondsSinceStart(page, 15);
@@ -107,4 +109,20 @@ test('Sideline: a timeout is listed in the timeline', async ({ page }) => {
   await chooseMenuItem(page, 'Their timeout');
   await pressButton(page, 'Timeline');
   await expect(getTimelineRows(page)).toHaveAccessibleName('Q1 12:00, Their timeout');
+});
+
+test('Sideline: stepping the seconds below zero borrows a minute', async ({ page }) => {
+  await openLiveSession(page);
+  await chooseMenuItem(page, 'Set clock');
+  await pressDialogButton(page, 'Decrease Seconds left');
+  await pressDialogButton(page, 'Set');
+  await expect(getButton(page, 'Start clock, Q1 11:59')).toBeVisible();
+});
+
+test('Sideline: Next period asks first while time remains', async ({ page }) => {
+  await openSessionAt(page, { period: 1, elapsedSec: 2 });
+  await chooseMenuItem(page, 'Next period');
+  await expect(page.getByRole('dialog', { name: 'End Q1 with 11:58 left?' })).toBeVisible();
+  await pressDialogButton(page, 'End Q1');
+  await expect(getButton(page, 'Start clock, Q2 12:00')).toBeVisible();
 });

@@ -89,6 +89,7 @@ async function tapAction(
 
 async function goToPeriod(page, realGame, period) {
   if (period === Math.floor(realGame.periods / 2) + 1) await reloadAndResume(page);
+  await setGameClock(page, formatPeriod(realGame, period - 1), '0:00');
   await chooseMenuItem(page, period > realGame.periods ? 'Overtime' : 'Next period');
   if (period > realGame.periods) await pressDialogButton(page, 'Go to overtime');
 }

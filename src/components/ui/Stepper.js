@@ -7,17 +7,22 @@ import { IconButton } from './Button';
 import { FieldMessage } from './Field';
 import { Typography } from './Typography';
 
-/** A whole number that is stepped within `min` and `max`, or typed. A typed value is left to the form to validate. */
-export function Stepper({ label, accessibleName = label, value, onChange, min = 0, max = 999, error, hint }) {
+/**
+ * A whole number that is stepped within `min` and `max`, or typed. A typed value is left to the form to validate.
+ * `onStep(nextValue)`, if given, replaces `onChange` and the announcement for the two buttons.
+ */
+export function Stepper({ label, accessibleName = label, value, onChange, onStep, min = 0, max = 999, error, hint }) {
   const styles = useStyles();
   const { screenReader } = useDevice();
   // An emptied input means 0, but must stay empty while the user types the new number.
   const [isCleared, setIsCleared] = useState(false);
 
-  function handleStep(nextValue) {
+  function applyStep(nextValue) {
     onChange(nextValue);
     screenReader.announceMessage(String(nextValue));
   }
+
+  const handleStep = onStep ?? applyStep;
 
   function handleChangeText(text) {
     if (!/^\d*$/.test(text)) return;

@@ -3,18 +3,36 @@ import { OvertimeDialog } from '../../components/live/OvertimeDialog';
 import { useDialogs } from '../../context/DialogContext';
 import { useLiveStateGetter } from '../../context/LiveStateContext';
 import { useDevice } from '../../context/ServiceContext';
-import { formatGameTime, getPeriodLengthSec, isOvertimePeriod } from '../../models/gameFormat';
+import {
+  formatGameTime,
+  formatPeriod,
+  formatTimeLeft,
+  getPeriodLengthSec,
+  isOvertimePeriod,
+} from '../../models/gameFormat';
 import { getElapsedSec, isPeriodOver } from '../../models/live/gameClock';
 import { findDecidingGoal } from '../../models/live/gamePhase';
 import { isJoiningGame } from '../../models/live/liveSession';
 import { advancePeriod, endGame, pauseClock, setClock, startClock } from '../../services/live/liveClockService';
 import { useSessionCommand } from './useSessionCommand';
 
+/** The question to ask before leaving a period part-way, since Undo does not restore the clock. Otherwise null. */
+function getSkipPrompt(session, nowMs) {
+  const elapsedSec = getElapsedSec(session, nowMs);
+  if (elapsedSec === 0 || isPeriodOver(session, nowMs)) return null;
+  const periodLabel = formatPeriod(session, session.currentPeriod);
+  return {
+    title: `End ${periodLabel} with ${formatTimeLeft(session, session.currentPeriod, elapsedSec)} left?`,
+    message: 'The period counts in full, for time in goal and for penalties.',
+    confirmLabel: `End ${periodLabel}`,
+  };
+}
+
 export function useClockControls(sessionId) {
   const getLiveState = useLiveStateGetter();
   const device = useDevice();
   const runCommand = useSessionCommand(sessionId);
-  const { showDialog, showMenu } = useDialogs();
+  const { showDialog, showMenu, requestConfirmation } = useDialogs();
   const getGameTime = (session) => ({
     period: session.currentPeriod,
     clockSec: getElapsedSec(session, device.getTime()),
@@ -42,6 +60,8 @@ export function useClockControls(sessionId) {
 
   async function startNextPeriod() {
     const { session } = getLiveState();
+    const prompt = getSkipPrompt(session, device.getTime());
+    if (prompt && !(await requestConfirmation(prompt))) return;
     const period = session.currentPeriod + 1;
     if (!isOvertimePeriod(session, period)) {
       runCommand(setClock, { period, elapsedSec: 0 });
