@@ -143,6 +143,25 @@ test('Tactics: a new step starts where the drawn run and pass end', async ({ pag
   await expectMarkerAt(page, 'Ball', { x: receiver.x + 11, y: receiver.y + 11 });
 });
 
+test('Tactics: a run and a pass can be drawn with taps alone', async ({ page }) => {
+  await startBlankPlay(page);
+  const passer = await getBoardPoint(page, 0.2, 0.7);
+  const receiver = await getBoardPoint(page, 0.8, 0.7);
+  const runEnd = await getBoardPoint(page, 0.8, 0.4);
+  const pointsByTool = { Ball: [passer], Run: [receiver, runEnd], Pass: [passer, receiver] };
+  await clickPoint(page, passer);
+  await clickPoint(page, receiver);
+  for (const [tool, points] of Object.entries(pointsByTool)) {
+    await chooseRadio(page, tool);
+    for (const point of points) await clickPoint(page, point);
+  }
+  await expect(getField(page)).toHaveAccessibleName('Men’s half field with 1 run, 1 pass');
+  await pressButton(page, 'Add step');
+
+  await expectMarkerAt(page, 'Player 2', runEnd);
+  await expectMarkerAt(page, 'Ball', { x: runEnd.x + 11, y: runEnd.y + 11 });
+});
+
 test('Tactics: taps in rapid succession each add a player', async ({ page }) => {
   await startBlankPlay(page);
   const points = await Promise.all([0.1, 0.3, 0.5, 0.7, 0.9].map((xFraction) => getBoardPoint(page, xFraction, 0.6)));

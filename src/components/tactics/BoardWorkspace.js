@@ -11,9 +11,13 @@ import { ToolHint } from './ToolHint';
 import { ToolPalette } from './ToolPalette';
 
 /** The selection's controls take the space of the note and Preview, so the board never moves under a finger. */
-function ContextPanel({ editor, tools: { selectedItem, selectedStroke, selectElement }, onPreview }) {
+function ContextPanel({ editor, tools, onPreview }) {
+  const { tool, selectedItem, selectedStroke, isAwaitingLineEnd, selectElement } = tools;
   const clearSelection = () => selectElement(null);
-  if (selectedItem) return <SelectedItemPanel editor={editor} item={selectedItem} onDeselect={clearSelection} />;
+  if (selectedItem) {
+    const hint = isAwaitingLineEnd ? `Tap where the ${tool} ends.` : 'Tap the field to move it.';
+    return <SelectedItemPanel editor={editor} item={selectedItem} hint={hint} onDeselect={clearSelection} />;
+  }
   if (selectedStroke)
     return <SelectedStrokePanel editor={editor} stroke={selectedStroke} onDeselect={clearSelection} />;
   return (

@@ -34,7 +34,7 @@ function SelectionSummary({ title, hint, onDeselect }) {
   );
 }
 
-export function SelectedItemPanel({ editor: { board, applyEdit, startTextEdit }, item, onDeselect }) {
+export function SelectedItemPanel({ editor: { board, applyEdit, startTextEdit }, item, hint, onDeselect }) {
   const { showDialog } = useDialogs();
   const nudgeItem = (offset) =>
     applyEdit(moveItem, item.id, translatePoint(getItemPoint(board.field, item), [0, 0], offset));
@@ -59,7 +59,7 @@ export function SelectedItemPanel({ editor: { board, applyEdit, startTextEdit },
 
   return (
     <>
-      <SelectionSummary title={formatItemName(item)} hint="Tap the field to move it." onDeselect={onDeselect} />
+      <SelectionSummary title={formatItemName(item)} hint={hint} onDeselect={onDeselect} />
       <View style={styles.buttons}>
         {NUDGES.map(({ icon, label, offset }) => (
           <IconButton key={label} icon={icon} label={label} isOutlined onPress={() => nudgeItem(offset)} />

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { findStrokeAt, findVacantPoint, getItemPoint, isAthlete } from '../../models/play/boardElements';
-import { addItem, moveItem } from '../../models/play/elementEdits';
+import { addItem, addStroke, moveItem } from '../../models/play/elementEdits';
 import { findNearest, getDistance } from '../../models/play/geometry';
 import { ITEM_KIND_LABELS } from '../../models/play/play';
 import { getCurrentStep } from '../../models/play/stepEdits';
+import { listItemsAtStepEnd } from '../../models/play/stepMotion';
+
+const STRAIGHT_LINE_TOOLS = ['run', 'pass', 'shot'];
 
 /** The active tool ('move', an item kind or a stroke kind), the selection, and what a tap on the field does. */
 export function useBoardTools({ board, applyEdit }) {
@@ -14,6 +17,18 @@ export function useBoardTools({ board, applyEdit }) {
   const selectedItem = step.items.find((item) => item.id === selectedId);
   const selectedStroke = step.strokes.find((stroke) => stroke.id === selectedId);
   const isItemTool = tool in ITEM_KIND_LABELS;
+  const isAwaitingLineEnd = Boolean(selectedItem) && STRAIGHT_LINE_TOOLS.includes(tool);
+
+  function getEndPoint(itemId) {
+    const endItem = listItemsAtStepEnd(field, step).find((item) => item.id === itemId);
+    return getItemPoint(field, endItem);
+  }
+
+  /** Draws without a drag, from where the step's other lines leave the selected item. */
+  function drawLineTo(point) {
+    applyEdit(addStroke, tool, [getEndPoint(selectedId), point]);
+    setSelectedId(null);
+  }
 
   /** Choosing the active item tool again adds an item, for those who cannot aim at the field. */
   function chooseTool(nextTool) {
@@ -23,7 +38,9 @@ export function useBoardTools({ board, applyEdit }) {
   }
 
   function selectElement(id) {
-    setSelectedId(id);
+    const isOtherItem = id !== selectedId && step.items.some((item) => item.id === id);
+    if (isAwaitingLineEnd && isOtherItem) drawLineTo(getEndPoint(id));
+    else setSelectedId(id);
     if (isItemTool && id !== null) setTool('move');
   }
 
@@ -34,6 +51,8 @@ export function useBoardTools({ board, applyEdit }) {
     const coveringItem = findItemWithin(field.markerRadius);
     if (isItemTool && (!coveringItem || (tool === 'ball' && isAthlete(coveringItem)))) {
       applyEdit(addItem, tool, point);
+    } else if (isAwaitingLineEnd && !coveringItem) {
+      drawLineTo(point);
     } else if (selectedItem && !coveringItem) {
       applyEdit(moveItem, selectedItem.id, point);
       setSelectedId(null);
@@ -47,5 +66,5 @@ export function useBoardTools({ board, applyEdit }) {
     }
   }
 
-  return { tool, chooseTool, selectedItem, selectedStroke, selectElement, handleTap };
+  return { tool, chooseTool, selectedItem, selectedStroke, isAwaitingLineEnd, selectElement, handleTap };
 }
