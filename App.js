@@ -9,17 +9,17 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 
 export function App({ device }) {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ServiceProvider device={device}>
-        <StartupLoader>
+    <ServiceProvider device={device}>
+      <StartupLoader>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PaletteProvider>
             <DialogProvider components={DIALOG_COMPONENTS}>
               <RootNavigator />
             </DialogProvider>
             <ProStatusSync />
           </PaletteProvider>
-        </StartupLoader>
-      </ServiceProvider>
-    </SafeAreaProvider>
+        </SafeAreaProvider>
+      </StartupLoader>
+    </ServiceProvider>
   );
 }

@@ -19,7 +19,11 @@ export function createPreviewCoreDevice(storageName) {
     files: createBrowserFiles(storageName),
     settings: AsyncStorage,
     haptics: { playImpact: ignoreCall, playWarning: ignoreCall },
-    screenReader: { announceMessage: ignoreCall, announceLiveRegion: ignoreCall, focusElement: ignoreCall },
+    screenReader: {
+      announceMessage: ignoreCall,
+      announceLiveRegion: ignoreCall,
+      focusElement: (element) => element.focus({ preventScroll: true }),
+    },
     wakeLock: { acquireLock: ignoreCall, releaseLock: ignoreCall },
   };
 }

@@ -1,5 +1,7 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { LastPressedContext } from './LastPressedContext';
+import { useDevice } from './ServiceContext';
 
 const DialogContext = createContext(null);
 
@@ -44,6 +46,20 @@ function createDialogApi({ ConfirmDialog, MenuDialog }, setDialogs) {
   };
 }
 
+/** Returns the value of LastPressedContext. When the last dialog closes, the element that was pressed before it is focused. */
+function useFocusReturn(hasDialog) {
+  const { screenReader } = useDevice();
+  const openerRef = useRef(null);
+
+  useEffect(() => {
+    if (!hasDialog && openerRef.current?.isConnected) screenReader.focusElement(openerRef.current);
+  }, [screenReader, hasDialog]);
+
+  return function setOpener(element) {
+    openerRef.current = element;
+  };
+}
+
 /**
  * `components` is the platform's `{ DialogOverlay, ConfirmDialog, MenuDialog }`. Dialogs are overlays rather than
  * native Modals, because iOS drops a share sheet or picker that is presented while a Modal closes.
@@ -52,11 +68,12 @@ export function DialogProvider({ components, children }) {
   const { DialogOverlay } = components;
   const [dialogs, setDialogs] = useState([]);
   const [api] = useState(() => createDialogApi(components, setDialogs));
+  const setOpener = useFocusReturn(dialogs.length > 0);
 
   return (
     <DialogContext value={api}>
       <View style={styles.content} aria-hidden={dialogs.length > 0} collapsable={false}>
-        {children}
+        <LastPressedContext value={setOpener}>{children}</LastPressedContext>
       </View>
       {dialogs.map(({ key, Component, props, closeDialog }, index) => (
         <DialogOverlay key={key} isTopmost={index === dialogs.length - 1} onDismiss={closeDialog}>

@@ -1,7 +1,7 @@
 import { FONT_FAMILY } from '../config/fontFamilies';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const OPACITY = { pressed: 0.6, disabled: 0.4 };
+export const DISABLED_OPACITY = 0.4;
 
 export const RADIUS = { control: 12, card: 16, dialog: 20, pill: 999 };
 export const TOUCH_TARGET_DP = 48;

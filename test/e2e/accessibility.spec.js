@@ -3,9 +3,9 @@ import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/styles/palettes';
 import { WATCH_ROUTES } from '../../watch/navigation/watchRoutes';
 import { seedLiveSession } from '../support/factories';
 import { listAxeViolations, listControlViolations } from './support/accessibility';
-import { openApp } from './support/app';
+import { getButton, openApp, pressDialogButton } from './support/app';
 import { expect, test } from './support/fixtures';
-import { openLiveSession, recordStats } from './support/live';
+import { chooseMenuItem, openLiveSession, recordStats } from './support/live';
 import { SCREEN_AREAS } from './support/screenStates';
 import { listTextLayoutViolations } from './support/textLayout';
 import { walkScreens } from './support/walkScreens';
@@ -91,4 +91,11 @@ test('Accessible: the text check reports broken and clipped words', async ({ pag
   await expect
     .poll(() => listTextLayoutViolations(page))
     .toEqual(expect.arrayContaining(['Broken word: Game', 'Clipped: Live Scoring']));
+});
+
+test('Accessible: the focus returns to the control that opened a chain of dialogs', async ({ page }) => {
+  await openLiveSession(page);
+  await chooseMenuItem(page, 'Set clock');
+  await pressDialogButton(page, 'Cancel');
+  await expect(getButton(page, 'Game menu')).toBeFocused();
 });

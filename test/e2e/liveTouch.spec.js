@@ -1,6 +1,6 @@
 import { chooseRadio, getButton, SMALL_PHONE_VIEWPORT } from './support/app';
 import { expect, test } from './support/fixtures';
-import { expectScore, openLiveSession } from './support/live';
+import { expectScore, getTimelineRows, openLiveSession } from './support/live';
 import { connectTouchscreen, getCenter } from './support/touch';
 
 const LONG_PRESS_MS = 800;
@@ -24,6 +24,26 @@ test('Sideline: a stat counts when it is pressed before the card is released', a
   await cardTouch.endTouch();
   await statTouch.endTouch();
   await expect(getButton(page, 'Undo #22 ground ball')).toBeVisible();
+});
+
+test('Sideline: a stat goes to the card that is held, not to the one selected before', async ({ page }) => {
+  const touchControl = await openWithTouchscreen(page);
+  await chooseRadio(page, '#18 Silva');
+  await touchControl(getCard(page, '#22 Grant'));
+  const statTouch = await touchControl(getButton(page, 'Ground ball'));
+  await statTouch.endTouch();
+  await expect(getButton(page, 'Undo #22 ground ball')).toBeVisible();
+});
+
+test('Sideline: an assisted goal that is held while its assister is tapped counts once', async ({ page }) => {
+  const touchControl = await openWithTouchscreen(page);
+  await chooseRadio(page, '#18 Silva');
+  const goalTouch = await touchControl(getButton(page, 'Assisted goal'));
+  const cardTouch = await touchControl(getCard(page, '#22 Grant'));
+  await cardTouch.endTouch();
+  await goalTouch.endTouch();
+  await getButton(page, 'Timeline').click();
+  await expect(getTimelineRows(page)).toHaveAccessibleName('Q1 12:00, Goal, #18 Silva · assist #22 Grant');
 });
 
 test('Sideline: a finger that rests on one control does not block another', async ({ page }) => {

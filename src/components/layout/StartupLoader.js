@@ -13,7 +13,10 @@ function StartupQueries({ onSettled }) {
   return null;
 }
 
-/** Loads everything that the first screen shows, in parallel, so that it renders once and nothing on it shifts. */
+/**
+ * Loads everything that the first screen shows, in parallel, so that it renders once and nothing on it shifts. Put no
+ * native view above it: the first one hides the splash screen.
+ */
 export function StartupLoader({ children }) {
   const [isReady, setIsReady] = useState(false);
   return isReady ? children : <StartupQueries onSettled={() => setIsReady(true)} />;

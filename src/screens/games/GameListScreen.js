@@ -36,7 +36,7 @@ function GameList({ mode }) {
   const isWideLayout = useIsWideLayout();
   const today = useCurrentDate();
   const listQuery = useGameList(mode);
-  // Outside the QueryBoundary: slow or unreadable sessions must not block the list.
+  // Outside the QueryBoundary: unreadable sessions must not block the list.
   const openSessions = useOpenSessions().data ?? [];
   const [searchText, setSearchText] = useState('');
 

@@ -73,39 +73,41 @@ export function ScoringView({ sessionId, participants }) {
   const sessionViewProps = { participants, onPressAction: handlePressAction };
   return (
     <View style={styles.screen}>
-      <MultiTouchArea aria-hidden={isDrawerOpen} style={styles.controls}>
-        <Scoreboard
-          teamLabel={getTeamLabel(team)}
-          opponentLabel={getOpponentLabel(game)}
-          onBack={onBack}
-          onToggleClock={onToggleClock}
-          onSetClock={onSetClock}
-          onOpenMenu={onOpenMenu}
-        />
-        <StatusStrip onStep={onStep}>
-          <PenaltyTimers playersById={playersById} />
-        </StatusStrip>
-        <GoalRow
-          goalkeeper={playersById[goalkeeperId]}
-          hasDock={needsDock(players)}
-          isTeamSelected={padState.selectedKey === TEAM_LINE_KEY}
-          padHandlers={padHandlers}
-        />
-        <PadArea
-          roles={roles}
-          discipline={discipline}
-          goalkeeperId={goalkeeperId}
-          participants={participants}
-          padState={padState}
-          padHandlers={padHandlers}
-        />
-        <HistoryBar
-          playersById={playersById}
-          onUndo={padHandlers.onUndo}
-          onRedo={padHandlers.onRedo}
-          onOpenTimeline={isWideLayout ? null : () => setIsDrawerOpen(true)}
-        />
-      </MultiTouchArea>
+      <View aria-hidden={isDrawerOpen} collapsable={false} style={styles.fill}>
+        <MultiTouchArea style={styles.controls}>
+          <Scoreboard
+            teamLabel={getTeamLabel(team)}
+            opponentLabel={getOpponentLabel(game)}
+            onBack={onBack}
+            onToggleClock={onToggleClock}
+            onSetClock={onSetClock}
+            onOpenMenu={onOpenMenu}
+          />
+          <StatusStrip onStep={onStep}>
+            <PenaltyTimers playersById={playersById} />
+          </StatusStrip>
+          <GoalRow
+            goalkeeper={playersById[goalkeeperId]}
+            hasDock={needsDock(players)}
+            isTeamSelected={padState.selectedKey === TEAM_LINE_KEY}
+            padHandlers={padHandlers}
+          />
+          <PadArea
+            roles={roles}
+            discipline={discipline}
+            goalkeeperId={goalkeeperId}
+            participants={participants}
+            padState={padState}
+            padHandlers={padHandlers}
+          />
+          <HistoryBar
+            playersById={playersById}
+            onUndo={padHandlers.onUndo}
+            onRedo={padHandlers.onRedo}
+            onOpenTimeline={isWideLayout ? null : () => setIsDrawerOpen(true)}
+          />
+        </MultiTouchArea>
+      </View>
       {isWideLayout && <SidePane {...sessionViewProps} />}
       {isDrawerOpen && <TimelineDrawer {...sessionViewProps} onClose={() => setIsDrawerOpen(false)} />}
     </View>
@@ -114,6 +116,7 @@ export function ScoringView({ sessionId, participants }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
   controls: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   padArea: { flex: 1, gap: SPACING.xs },
 });

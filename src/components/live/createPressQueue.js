@@ -1,0 +1,32 @@
+/**
+ * Runs overlapping presses in the order in which they began, as a keyboard does: releasing one first runs the earlier
+ * ones that are still held. A press is identified by its `runPress` function.
+ */
+export function createPressQueue() {
+  let heldPresses = [];
+  const earlyPresses = new Set();
+
+  function removePress(runPress) {
+    heldPresses = heldPresses.filter((other) => other !== runPress);
+    earlyPresses.delete(runPress);
+  }
+
+  function beginPress(runPress) {
+    removePress(runPress);
+    heldPresses.push(runPress);
+  }
+
+  function releasePress(runPress) {
+    if (earlyPresses.has(runPress)) return;
+    const earlierPresses = heldPresses.splice(0, heldPresses.indexOf(runPress) + 1).slice(0, -1);
+    for (const runEarlierPress of earlierPresses) {
+      earlyPresses.add(runEarlierPress);
+      runEarlierPress();
+    }
+    // An earlier press may enable this control, which takes a render.
+    if (earlierPresses.length > 0) setTimeout(runPress);
+    else runPress();
+  }
+
+  return { beginPress, releasePress, removePress };
+}
