@@ -52,6 +52,14 @@ export const formatJerseyAndName = (player) =>
 
 export const getShortName = (player) => player.lastName || player.firstName;
 
+/** The short name, or the first name of a player with no jersey whose short name is also that of one of `teammates`. */
+export function getDistinctName(player, teammates) {
+  const hasSameName = (other) => other.id !== player.id && getShortName(other) === getShortName(player);
+  return !player.jerseyText && player.firstName && teammates.some(hasSameName)
+    ? player.firstName
+    : getShortName(player);
+}
+
 /** "#22 Grant", or the full name for a player with no jersey. Null is the Team line. */
 export function formatPlayerLabel(player) {
   if (!player) return 'Team';

@@ -36,6 +36,11 @@ export const formatCount = (count, singular, plural = `${singular}s`) => `${coun
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
+export function truncateText(text, maxLength) {
+  const characters = [...text];
+  return characters.length > maxLength ? `${characters.slice(0, maxLength).join('').trimEnd()}…` : text;
+}
+
 export function getInitials(name) {
   const words = name
     .split(/\s+/)

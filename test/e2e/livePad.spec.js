@@ -207,3 +207,11 @@ test('Sideline: the screen stays awake only while scoring', async ({ page }) => 
   await resumeLiveGame(page);
   await expect.poll(() => calls.jsonValue()).toEqual(['releaseLock', 'acquireLock']);
 });
+
+test('Sideline: an arrow points to the cards that do not fit', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await openLiveSession(page, { team: { playerCount: 25 } });
+  await expect(page.getByRole('img', { name: 'More players below' })).toBeVisible();
+  await page.getByRole('radio').last().click();
+  await expect(page.getByRole('img', { name: 'More players above' })).toBeVisible();
+});

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET_DP } from '../../styles/tokens';
+import { ChoiceTile } from '../ui/ChoiceTile';
 import { Typography } from '../ui/Typography';
-import { ChoiceTile } from './ChoiceTile';
 
 const TILE_GAP_DP = 4;
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { ITEM_KIND_LABELS, STROKE_KIND_LABELS } from '../../models/play/play';
+import { ChoiceTile } from '../ui/ChoiceTile';
 import { Glyph } from '../ui/Glyph';
 import { Typography } from '../ui/Typography';
 import { CONTROL_GAP_DP, TOOL_COLUMNS_WIDTH_DP, TOOL_HEIGHT_DP } from './boardLayout';
-import { ChoiceTile } from './ChoiceTile';
 
 export const TOOL_ICONS = {
   player: 'teammate',

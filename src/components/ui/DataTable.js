@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { TOUCH_TARGET_DP } from '../../styles/tokens';
+import { SPACING, TOUCH_TARGET_DP } from '../../styles/tokens';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -78,7 +78,13 @@ function fitColumns(widths, availableWidth) {
   };
 }
 
-function ColumnScroller({ hasOverflow, headerSize, onChangeWidth, children }) {
+/** Widens the label column from `minWidth` for its longest label, as far as `spareWidth` allows. */
+function fitLabelColumn(rows, { minWidth, spareWidth, fontScale }) {
+  const characterCount = rows.reduce((longest, row) => Math.max(longest, row.label.length), 0);
+  return Math.max(minWidth * fontScale, Math.min(characterCount * CHARACTER_WIDTH_DP * fontScale, spareWidth));
+}
+
+function ColumnScroller({ hasOverflow, headerSize, children }) {
   const styles = useStyles();
   const [isAtEnd, setIsAtEnd] = useState(false);
 
@@ -87,7 +93,7 @@ function ColumnScroller({ hasOverflow, headerSize, onChangeWidth, children }) {
   }
 
   return (
-    <View style={styles.scroller} onLayout={(event) => onChangeWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.scroller}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -122,12 +128,14 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
   const widths = columns.map((column, index) =>
     Math.max(onSort ? TOUCH_TARGET_DP : 0, measureColumn(column, index, rows) * fontScale),
   );
-  const [availableWidth, setAvailableWidth] = useState(0);
-  const { cellSizes, hasOverflow } = fitColumns(widths, availableWidth);
+  const [tableWidth, setTableWidth] = useState(0);
+  const spareWidth = tableWidth - widths.reduce((sum, width) => sum + width, SPACING.xs);
+  const labelColumnWidth = fitLabelColumn(rows, { minWidth: labelWidth, spareWidth, fontScale });
+  const { cellSizes, hasOverflow } = fitColumns(widths, tableWidth - labelColumnWidth);
 
   return (
-    <View style={styles.container}>
-      <View aria-hidden style={{ width: labelWidth * fontScale }}>
+    <View style={styles.container} onLayout={(event) => setTableWidth(event.nativeEvent.layout.width)}>
+      <View aria-hidden style={{ width: labelColumnWidth }}>
         <View style={[styles.row, headerSize]}>
           <Typography variant="captionBold" color="muted">
             {rowHeading}
@@ -146,7 +154,7 @@ export function DataTable({ label, rowHeading, columns, rows, sort, onSort, labe
           </View>
         ))}
       </View>
-      <ColumnScroller hasOverflow={hasOverflow} headerSize={headerSize} onChangeWidth={setAvailableWidth}>
+      <ColumnScroller hasOverflow={hasOverflow} headerSize={headerSize}>
         <View role="table" aria-label={label} style={styles.table}>
           <View role="row" style={[styles.row, headerSize]}>
             {columns.map((column, index) => (

@@ -1,8 +1,11 @@
-import { joinParts } from '../../utils/text';
+import { joinParts, truncateText } from '../../utils/text';
 import { formatDuration } from '../gameFormat';
-import { formatJersey, formatPlayerLabel, getShortName } from '../player';
+import { formatJersey, formatPlayerLabel, getDistinctName } from '../player';
 import { STATS_BY_KEY } from '../stats';
 import { getActionSide, LIVE_ACTIONS } from './liveActionTypes';
+
+/** Leaves room on the Undo button for the action, which follows the name. */
+const MAX_BRIEF_NAME_LENGTH = 9;
 
 const SUMMARY_STAT_KEYS = {
   field: ['goals', 'assists', 'shots', 'groundBalls'],
@@ -34,11 +37,14 @@ export function describeAction(action, playersById) {
   return { title: getActionLabel(action), detail };
 }
 
+const formatBriefName = (player, playersById) =>
+  formatJersey(player) || truncateText(getDistinctName(player, Object.values(playersById)), MAX_BRIEF_NAME_LENGTH);
+
 /** A few words for an Undo button, such as "#22 ground ball". */
 export function describeActionBriefly(action, playersById) {
   const label = getActionLabel(action).toLowerCase();
   const player = getActionSide(action) === 'us' && playersById[action.playerId];
-  if (player) return `${formatJersey(player) || getShortName(player)} ${label}`;
+  if (player) return `${formatBriefName(player, playersById)} ${label}`;
   return isTeamLineAction(action) ? `team ${label}` : label;
 }
 

@@ -36,7 +36,7 @@ const STAT_MEANINGS = {
 
 function describeStat([key, text]) {
   const { label, abbreviation } = FIGURES[key] ?? PENALTY_COLUMNS.find((column) => column.key === key);
-  return [`${label} (${abbreviation})`, text];
+  return [`${abbreviation}: ${label}`, text];
 }
 
 /** Each of `entries` is `[heading, text]`. */

@@ -3,14 +3,13 @@ import { computeRunningScores } from '../../models/gameEvent';
 import { formatDuration, formatGameTime } from '../../models/gameFormat';
 import { formatJerseyAndName } from '../../models/player';
 import { getTeamLabel } from '../../models/team';
+import { truncateText } from '../../utils/text';
 
 const MAX_TEAM_LABEL_LENGTH = 22;
 
 /** The title has the full names, so the label that repeats on every row is kept to one line. */
 function formatSideLabel({ game, team }, side) {
-  const characters = [...(side === 'us' ? getTeamLabel(team) : getOpponentLabel(game))];
-  const suffix = characters.length > MAX_TEAM_LABEL_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_TEAM_LABEL_LENGTH).join('').trimEnd() + suffix;
+  return truncateText(side === 'us' ? getTeamLabel(team) : getOpponentLabel(game), MAX_TEAM_LABEL_LENGTH);
 }
 
 /** `textsByHeading` maps each further column's heading to one text per event. An empty column is omitted. */

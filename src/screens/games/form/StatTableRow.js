@@ -18,6 +18,8 @@ import { joinParts } from '../../../utils/text';
 import { StatLineFields } from './StatLineFields';
 
 const STEPPER_WIDTH_DP = 162;
+/** Beside a stepper on a small phone, such a word would wrap in the middle. */
+const LONG_WORD = /[^\s-]{14}/;
 
 function LineupControls({ line, label, isLocked, applyEdit }) {
   const styles = useStyles();
@@ -72,6 +74,7 @@ export const StatTableRow = memo(function StatTableRow(props) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const label = formatPlayerLabel(player);
+  const isTruncated = Boolean(stat) && !isExpanded && LONG_WORD.test(label);
 
   return (
     <View role="group" aria-label={label} style={[styles.container, hasDivider && styles.divider]}>
@@ -84,7 +87,11 @@ export const StatTableRow = memo(function StatTableRow(props) {
         >
           <Glyph name={isExpanded ? 'collapse' : 'expand'} size={20} color="link" />
           <View style={styles.texts}>
-            <Typography variant="bodyBold" color={line.didNotPlay ? 'muted' : 'text'}>
+            <Typography
+              variant="bodyBold"
+              color={line.didNotPlay ? 'muted' : 'text'}
+              numberOfLines={isTruncated ? 1 : undefined}
+            >
               {label}
             </Typography>
             <Typography variant="caption" color="muted">

@@ -15,9 +15,11 @@ import { getInitials } from '../../../utils/text';
 
 const MAX_LINE_COUNT = 3;
 
-function getOffenderLabel({ playerId, side }, playersById) {
+const formatInitials = (player) => getInitials(formatFullName(player));
+
+function getOffenderLabel({ playerId, side }, playersById, formatName) {
   const player = playersById[playerId];
-  if (player) return formatJersey(player) || getInitials(formatFullName(player));
+  if (player) return formatJersey(player) || formatName(player);
   return side === 'them' ? 'Them' : 'Us';
 }
 
@@ -29,7 +31,8 @@ function RunningPenalties({ playersById }) {
   if (penalties.length === 0) return null;
 
   const lines = penalties.map(
-    ({ action, remainingSec }) => `${getOffenderLabel(action, playersById)} ${formatDuration(remainingSec)}`,
+    ({ action, remainingSec }) =>
+      `${getOffenderLabel(action, playersById, formatInitials)} ${formatDuration(remainingSec)}`,
   );
   const visibleLines =
     lines.length > MAX_LINE_COUNT
@@ -39,7 +42,7 @@ function RunningPenalties({ playersById }) {
   function openReleaseMenu() {
     const items = penalties.map(({ action, remainingSec }) => ({
       icon: 'penalty',
-      label: `Release ${getOffenderLabel(action, playersById)}`,
+      label: `Release ${getOffenderLabel(action, playersById, formatFullName)}`,
       description: `${formatDuration(remainingSec)} left`,
       onSelect: () =>
         runCommand(recordAction, {

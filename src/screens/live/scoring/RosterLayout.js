@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { JerseyGrid } from '../../../components/live/JerseyGrid';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { getPadRows } from '../../../models/live/actionPads';
@@ -7,6 +7,7 @@ import { TEAM_LINE_KEY } from '../../../models/statLine';
 import { SPACING } from '../../../styles/tokens';
 import { ActionPad } from './ActionPad';
 import { AssistPrompt } from './AssistPrompt';
+import { CardScroller } from './CardScroller';
 import { PAD_HEADING_HEIGHT_DP, PadHeading } from './PadHeading';
 
 const PAD_ROW_HEIGHT_DP = 52;
@@ -39,7 +40,7 @@ export function RosterLayout({ roles, discipline, goalkeeperId, participants, pa
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.cards}>
+      <CardScroller>
         <JerseyGrid
           label="Players"
           players={players}
@@ -47,7 +48,7 @@ export function RosterLayout({ roles, discipline, goalkeeperId, participants, pa
           selectedId={selectedKey}
           onPress={padHandlers.onPressCard}
         />
-      </ScrollView>
+      </CardScroller>
       <View style={styles.dock}>
         <PadHeading
           title={selectedKey ? formatPlayerLabel(playersById[selectedKey]) : 'Tap a player, then a stat'}
@@ -76,7 +77,6 @@ export function RosterLayout({ roles, discipline, goalkeeperId, participants, pa
 }
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 1 },
   dock: { height: PAD_HEADING_HEIGHT_DP + 3 * (PAD_ROW_HEIGHT_DP + SPACING.xs), gap: SPACING.xs },
   // Covers the heading and the goal buttons, so that a double tap cannot record the goal twice.
   assistPrompt: {

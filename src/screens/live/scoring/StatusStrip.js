@@ -67,7 +67,12 @@ function PromptStrip({ onStep, children }) {
               {message}
             </Typography>
           )}
-          <Typography variant="captionBold" color="warning" maxFontSizeMultiplier={message ? 1 : 1.15}>
+          <Typography
+            variant="captionBold"
+            color="warning"
+            maxFontSizeMultiplier={message ? 1 : 1.15}
+            style={styles.caption}
+          >
             Provisional – not yet in match stats
           </Typography>
         </View>
@@ -113,6 +118,7 @@ const useStyles = createThemedStyles((palette) => ({
   },
   errorBanner: { backgroundColor: palette.dangerSurface },
   texts: { flex: 1 },
+  caption: { lineHeight: 13 },
   step: { width: 92 },
   narrowStep: { width: 74 },
 }));

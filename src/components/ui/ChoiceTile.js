@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADIUS } from '../../styles/tokens';
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from './Touchable';
 
 /** A square radio button whose `children` are centred. */
 export function ChoiceTile({ isSelected, style, ...touchableProps }) {
