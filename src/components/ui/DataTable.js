@@ -80,7 +80,7 @@ function fitColumns(widths, availableWidth) {
 
 /** Widens the label column from `minWidth` for its longest label, as far as `spareWidth` allows. */
 function fitLabelColumn(rows, { minWidth, spareWidth, fontScale }) {
-  const characterCount = rows.reduce((longest, row) => Math.max(longest, row.label.length), 0);
+  const characterCount = rows.reduce((longest, row) => Math.max(longest, String(row.label).length), 0);
   return Math.max(minWidth * fontScale, Math.min(characterCount * CHARACTER_WIDTH_DP * fontScale, spareWidth));
 }
 

@@ -11,7 +11,7 @@ const getStoredElapsedMs = (session) => session.elapsedSec * 1000 + session.elap
 export const getClockOriginMs = (session) =>
   session.clockStartedAt === null ? null : session.clockStartedAt - getStoredElapsedMs(session);
 
-export function getElapsedMs(session, nowMs) {
+function getElapsedMs(session, nowMs) {
   const runningMs = session.clockStartedAt === null ? 0 : Math.max(0, nowMs - session.clockStartedAt);
   return Math.min(getStoredElapsedMs(session) + runningMs, getPeriodLengthMs(session, session.currentPeriod));
 }
