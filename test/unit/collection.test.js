@@ -5,6 +5,7 @@ const GAME_IDS = ['first', 'second'];
 
 const idArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
 const recordArbitrary = fc.record({ id: idArbitrary, gameId: fc.constantFrom(...GAME_IDS), goals: fc.nat(9) });
+const loadedRecordsArbitrary = fc.uniqueArray(recordArbitrary, { selector: (record) => record.id, maxLength: 3 });
 const changeArbitrary = fc.record({
   remove: fc.array(idArbitrary, { maxLength: 2 }),
   put: fc.array(recordArbitrary, { maxLength: 3 }),
@@ -12,8 +13,8 @@ const changeArbitrary = fc.record({
 });
 
 test('listBy agrees with a filter of listAll after any run of changes', () => {
-  const property = fc.property(fc.array(changeArbitrary), (changes) => {
-    const collection = new Collection([]);
+  const property = fc.property(loadedRecordsArbitrary, fc.array(changeArbitrary), (loadedRecords, changes) => {
+    const collection = new Collection(loadedRecords);
     for (const change of changes) {
       collection.applyChange(change);
       for (const gameId of GAME_IDS) {

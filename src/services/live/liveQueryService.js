@@ -30,6 +30,8 @@ export async function getLiveState({ store, device }, sessionId) {
   const stored = requireRecord(liveSessions, sessionId, 'live session');
   const actions = liveActions.listBy('sessionId', sessionId);
   validateOnce(liveActions, stored, actions);
+  // A save needs this index, and the first tap must not wait for it to be built.
+  liveActions.getIdIndex();
 
   const nowMs = device.getTime();
   const session = needsClockSync(stored, nowMs) ? { ...stored, ...getSyncFields(stored, nowMs) } : stored;

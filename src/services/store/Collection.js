@@ -14,16 +14,24 @@ function replaceInIndex(index, key, record, ...replacements) {
 /** The in-memory records of one collection. Records are immutable: a change replaces the object. */
 export class Collection {
   constructor(records) {
-    this.recordsById = mapRecordsById(records);
+    this.loadedRecords = records;
+    this.recordsById = null;
     this.indexesByField = new Map();
   }
 
+  /** Built on first use, like the other indexes, so that charting one game does not index every action by id. */
+  getIdIndex() {
+    this.recordsById ??= mapRecordsById(this.loadedRecords);
+    this.loadedRecords = null;
+    return this.recordsById;
+  }
+
   getById(id) {
-    return this.recordsById.get(id) ?? null;
+    return this.getIdIndex().get(id) ?? null;
   }
 
   listAll() {
-    return [...this.recordsById.values()];
+    return [...(this.loadedRecords ?? this.recordsById.values())];
   }
 
   /** Lists the records whose `field` equals `value`. The index is built on first use and then kept current. */
@@ -40,7 +48,7 @@ export class Collection {
   /** Applies this collection's part of a journal entry. Only the store calls it. */
   applyChange({ clear = false, remove = [], put = [], patch = [] }) {
     if (clear) {
-      this.recordsById.clear();
+      this.getIdIndex().clear();
       this.indexesByField.clear();
     }
     for (const id of remove) this.deleteRecord(id);
@@ -53,7 +61,7 @@ export class Collection {
 
   setRecord(record) {
     const previous = this.getById(record.id);
-    this.recordsById.set(record.id, record);
+    this.getIdIndex().set(record.id, record);
     for (const [field, index] of this.indexesByField) {
       if (previous && previous[field] === record[field]) {
         replaceInIndex(index, record[field], previous, record);
@@ -67,7 +75,7 @@ export class Collection {
   deleteRecord(id) {
     const record = this.getById(id);
     if (!record) return;
-    this.recordsById.delete(id);
+    this.getIdIndex().delete(id);
     for (const [field, index] of this.indexesByField) replaceInIndex(index, record[field], record);
   }
 }
