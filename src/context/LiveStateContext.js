@@ -11,6 +11,10 @@ export const useLiveValue = (selectValue) =>
 /** Re-renders on every tap. */
 export const useLiveState = () => useLiveValue((liveState) => liveState);
 
+/** Re-renders after every tap, in a later task, for totals whose computation must not delay the tap's own feedback. */
+export const useDelayedLiveState = () =>
+  useObservedValue(use(LiveStateContext), ({ data }) => data.liveState, { isDelayed: true });
+
 /** Returns `getLiveState()`, for event handlers. */
 export function useLiveStateGetter() {
   const observer = use(LiveStateContext);

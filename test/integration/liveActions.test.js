@@ -1,6 +1,9 @@
+import { getLiveTotals } from '../support/getLiveTotals';
 import { createLiveDriver } from '../support/liveDriver';
 
-const getCounters = async (live, lineKey) => (await live.getLiveState()).countersByLine[lineKey];
+const getTotals = (live) => getLiveTotals(live.context, live.sessionId);
+
+const getCounters = async (live, lineKey) => (await getTotals(live)).countersByLine[lineKey];
 
 describe('counters', () => {
   test.each([
@@ -22,7 +25,7 @@ describe('counters', () => {
   test('our goal with no player raises only the score', async () => {
     const live = await createLiveDriver();
     await live.recordAction('goal');
-    const { score, countersByLine } = await live.getLiveState();
+    const { score, countersByLine } = await getTotals(live);
     expect([score, countersByLine]).toEqual([{ ourScore: 1, theirScore: 0 }, {}]);
   });
 
@@ -39,7 +42,7 @@ describe('counters', () => {
     const live = await createLiveDriver();
     await live.recordAction('inGoal', null);
     await live.recordAction('theirGoal');
-    expect((await live.getLiveState()).countersByLine).toEqual({});
+    expect((await getTotals(live)).countersByLine).toEqual({});
   });
 
   test('an action for an untracked player is refused', async () => {

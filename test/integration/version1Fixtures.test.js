@@ -5,11 +5,12 @@ import { createBackup } from '../../src/services/backup/backupService';
 import { describeOmissions } from '../../src/services/backup/backupStatus';
 import { getOwnerContacts } from '../../src/services/contactLinkService';
 import { getGameDetail } from '../../src/services/gameService';
-import { getLiveState, listOpenSessions } from '../../src/services/live/liveQueryService';
+import { listOpenSessions } from '../../src/services/live/liveQueryService';
 import { getPacket } from '../../src/services/packetService';
 import { restorePreviousCopy } from '../../src/services/recoveryService';
 import { createContextFromFiles, importBackupText, readDirectory } from '../support/backupTransfer';
 import { loadEveryScreen } from '../support/screenLoaders';
+import { getLiveTotals } from '../support/getLiveTotals';
 import { createTestContext, dumpRecords } from '../support/testContext';
 
 // The fixtures are what version 1 wrote. They are never regenerated: a failure here calls for a migration.
@@ -92,7 +93,7 @@ describe.each([
 
   test('keeps the session in progress', async () => {
     const [{ session }] = await listOpenSessions(context);
-    const liveState = await getLiveState(context, session.id);
+    const liveState = await getLiveTotals(context, session.id);
     expect(liveState.countersByLine.patel).not.toHaveProperty('turnovers');
     expect(liveState).toMatchObject({
       session: { state: 'paused', elapsedSec: 90, cursor: 7, ourScore: 2 },

@@ -40,13 +40,16 @@ export function useStoreObserver(name, loadData, params, options) {
 
 /**
  * Returns `selectValue({ data, error })`, and re-renders only when that value changes. `selectValue` must return a
- * primitive or a part of its argument, never a new object.
+ * primitive or a part of its argument, never a new object. With `isDelayed` the render happens in a later task.
  */
-export function useObservedValue(observer, selectValue) {
+export function useObservedValue(observer, selectValue, { isDelayed = false } = {}) {
   const isFocused = useScreenFocus();
   const subscribe = useCallback(
-    (listener) => (isFocused ? observer.subscribe(listener) : () => {}),
-    [observer, isFocused],
+    (listener) => {
+      if (!isFocused) return () => {};
+      return observer.subscribe(isDelayed ? () => setTimeout(listener) : listener);
+    },
+    [observer, isFocused, isDelayed],
   );
   return useSyncExternalStore(subscribe, () => selectValue(observer.getCurrentResult()));
 }

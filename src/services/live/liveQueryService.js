@@ -2,7 +2,7 @@ import { DEFAULT_FORMAT, pickFormat } from '../../models/gameFormat';
 import { findRedoTarget, findUndoTarget, listActiveActions } from '../../models/live/actionHistory';
 import { getSyncFields, needsClockSync } from '../../models/live/gameClock';
 import { compareSessionsOldestFirst, isApplied } from '../../models/live/liveSession';
-import { computeLiveCounters, computeLiveScore, findCurrentGoalkeeperId } from '../../models/live/liveTotals';
+import { computeLiveScore, findCurrentGoalkeeperId } from '../../models/live/liveTotals';
 import { schedulePenalties } from '../../models/live/penalties';
 import { toLocalDate } from '../../models/localDate';
 import { comparePlayersByJersey } from '../../models/player';
@@ -24,7 +24,7 @@ function validateOnce(liveActions, session, actions) {
   validatedIds.add(session.id);
 }
 
-/** Resolves to everything that changes with a tap: the session, its active actions and their totals. */
+/** Resolves to everything that changes with a tap: the session, its active actions and what the pad shows of them. */
 export async function getLiveState({ store, device }, sessionId) {
   const { liveSessions, liveActions } = await store.readCollections(['liveSessions', 'liveActions']);
   const stored = requireRecord(liveSessions, sessionId, 'live session');
@@ -40,7 +40,6 @@ export async function getLiveState({ store, device }, sessionId) {
     session,
     activeActions,
     score: computeLiveScore(session, activeActions),
-    countersByLine: computeLiveCounters(session, activeActions),
     goalkeeperId: findCurrentGoalkeeperId(session, activeActions),
     penaltySchedule: schedulePenalties(session, activeActions),
     undoTarget: findUndoTarget(actions),

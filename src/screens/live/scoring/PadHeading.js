@@ -1,16 +1,19 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/ui/Typography';
-import { useLiveValue } from '../../../context/LiveStateContext';
+import { useDelayedLiveState } from '../../../context/LiveStateContext';
 import { summarizeCounters } from '../../../models/live/actionText';
+import { computeLiveCounters } from '../../../models/live/liveTotals';
 import { SPACING } from '../../../styles/tokens';
 
 export const PAD_HEADING_HEIGHT_DP = 24;
 
 function LineSummary({ lineKey, role }) {
-  const summary = useLiveValue(({ countersByLine }) => summarizeCounters(role, countersByLine[lineKey]));
+  const { session, activeActions } = useDelayedLiveState();
+  const countersByLine = useMemo(() => computeLiveCounters(session, activeActions), [session, activeActions]);
   return (
     <Typography variant="small" color="muted" maxFontSizeMultiplier={1.15}>
-      {summary}
+      {summarizeCounters(role, countersByLine[lineKey])}
     </Typography>
   );
 }
