@@ -46,7 +46,10 @@ function saveCompletedGame(context, { game, fixture, trackedPlayers }, { setup, 
     currentPeriod: finalClock.period,
     elapsedSec: finalClock.elapsedSec,
   };
-  const plan = buildApplyPlan({ game, session, savedLines: [], activeActions: actions }, { didNotPlayIds });
+  const plan = buildApplyPlan(
+    { game, session, savedLines: [], savedEvents: [], activeActions: actions },
+    { didNotPlayIds },
+  );
   return saveGame(context, {
     ...game,
     ...plan.liveScore,

@@ -69,6 +69,15 @@ describe('Apply', () => {
     expect((await live.getSavedLine('patel')).didNotPlay).toBe(false);
   });
 
+  test('does not mark a player with a penalty from an earlier session as did not play', async () => {
+    const live = await createLiveDriver();
+    await live.recordAction('penalty', 'patel');
+    await live.applySession();
+    live.sessionId = (await continueSession(live.context, live.sessionId)).id;
+    await live.applySession({ didNotPlayIds: ['patel'] });
+    expect((await live.getSavedLine('patel')).didNotPlay).toBe(false);
+  });
+
   test('makes the session read-only', async () => {
     const live = await createSessionWithTwoGoals();
     await live.applySession();

@@ -32,15 +32,15 @@ function planLine(liveLine, { savedLines, infractions }, { secondsInGoal = {}, d
 
 /**
  * Computes what Apply writes, for both the preview and the save. `source` is `{ game, session, savedLines,
- * activeActions }`. `choices` may hold `replaceScore`, `secondsInGoal` by player id, and `didNotPlayIds`.
+ * savedEvents, activeActions }`. `choices` may hold `replaceScore`, `secondsInGoal` by player id, and `didNotPlayIds`.
  * `untrackedLines` are the empty lines of the game's other players, which can only be marked as did not play.
  */
-export function buildApplyPlan({ game, session, savedLines, activeActions }, choices = {}) {
+export function buildApplyPlan({ game, session, savedLines, savedEvents, activeActions }, choices = {}) {
   const isStartingScore = game.ourScore === session.startOur && game.theirScore === session.startTheir;
   const isUntrackedAndEmpty = (line) =>
     line.playerId !== null && !session.trackedPlayerIds.includes(line.playerId) && !hasAnyCounter(line);
   const events = listLiveEvents(session, activeActions);
-  const records = { savedLines, infractions: events.filter(isOurInfraction) };
+  const records = { savedLines, infractions: [...savedEvents, ...events].filter(isOurInfraction) };
   return {
     lines: listLiveLines(session, activeActions).map((liveLine) => planLine(liveLine, records, choices)),
     untrackedLines: savedLines

@@ -9,14 +9,15 @@ import { deriveShotFields } from '../../models/shots/shots';
 import { isEmptyObject, keyById, pickChangedFields } from '../../utils/collections';
 import { requireRecord, resolvePlayers } from '../recordLookup';
 
-const SOURCE_COLLECTIONS = ['games', 'statLines', 'liveSessions', 'liveActions'];
+const SOURCE_COLLECTIONS = ['games', 'statLines', 'gameEvents', 'liveSessions', 'liveActions'];
 
-function readApplySource({ games, statLines, liveSessions, liveActions }, sessionId, nowMs) {
+function readApplySource({ games, statLines, gameEvents, liveSessions, liveActions }, sessionId, nowMs) {
   const session = requireRecord(liveSessions, sessionId, 'live session');
   return {
     game: requireRecord(games, session.gameId, 'game'),
     session: isApplied(session) ? session : { ...session, ...getPauseFields(session, nowMs) },
     savedLines: statLines.listBy('gameId', session.gameId),
+    savedEvents: gameEvents.listBy('gameId', session.gameId),
     activeActions: listActiveActions(liveActions.listBy('sessionId', sessionId)),
   };
 }
@@ -35,7 +36,7 @@ export async function getApplySource({ store, device }, sessionId) {
  * clock is stopped as of `previewedAtMs`, so that the saved time in goal equals the previewed one.
  */
 export function applySession({ store, device }, sessionId, { previewedAtMs, ...choices } = {}) {
-  return store.runTransaction([...SOURCE_COLLECTIONS, 'gameEvents'], (transaction) => {
+  return store.runTransaction(SOURCE_COLLECTIONS, (transaction) => {
     const source = readApplySource(transaction, sessionId, previewedAtMs ?? device.getTime());
     const { game, session, savedLines, activeActions } = source;
     if (isApplied(session)) return;
