@@ -45,6 +45,7 @@ function GesturePressable({ role, disabled, style, onPress, onLongPress, childre
 
   const runPress = useStableCallback(() => {
     if (!disabled) onPress();
+    return !disabled;
   });
   useEffect(() => () => removePress(runPress), [removePress, runPress]);
 

@@ -1,6 +1,6 @@
 /**
  * Runs overlapping presses in the order in which they began, as a keyboard does: releasing one first runs the earlier
- * ones that are still held. A press is identified by its `runPress` function.
+ * ones that are still held. A press is identified by its `runPress` function, which returns false if it is disabled.
  */
 export function createPressQueue() {
   let heldPresses = [];
@@ -23,9 +23,9 @@ export function createPressQueue() {
       earlyPresses.add(runEarlierPress);
       runEarlierPress();
     }
+    const hasRun = runPress();
     // An earlier press may enable this control, which takes a render.
-    if (earlierPresses.length > 0) setTimeout(runPress);
-    else runPress();
+    if (!hasRun && earlierPresses.length > 0) setTimeout(runPress);
   }
 
   return { beginPress, releasePress, removePress };
