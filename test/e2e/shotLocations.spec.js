@@ -21,6 +21,7 @@ import {
   recordStats,
 } from './support/live';
 import { getField, getShotChart, tapField } from './support/shots';
+import { getCenter } from './support/touch';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -97,8 +98,8 @@ test('Pro: Undo takes back the shot and closes the field', async ({ page }) => {
 test('Pro: the second tap of a double tap does not locate the shot', async ({ page }) => {
   await page.clock.install({ time: Date.UTC(2027, 3, 10, 12) });
   await openTrackingSession(page, { playerCount: 1 });
-  const { x, y, width, height } = await getButton(page, 'Shot saved').boundingBox();
-  const tapButtonPosition = () => page.mouse.click(x + width / 2, y + height / 2);
+  const { x, y } = await getCenter(getButton(page, 'Shot saved'));
+  const tapButtonPosition = () => page.mouse.click(x, y);
   await page.clock.pauseAt(Date.UTC(2027, 3, 10, 13));
   await tapButtonPosition();
   await expect(async () => {

@@ -24,43 +24,34 @@ export function findCurrentGoalkeeperId(session, activeActions) {
   return lastChange ? lastChange.playerId : session.startGoalkeeperId;
 }
 
-/** Lists the id of the player that each action credits. A save or goal against that names nobody credits the goalkeeper. */
-function listCreditedPlayerIds(session, activeActions) {
-  let goalkeeperId = session.startGoalkeeperId;
-  return activeActions.map(({ action, playerId }) => {
-    if (action === 'inGoal') goalkeeperId = playerId;
-    return !playerId && LIVE_ACTIONS[action].creditsGoalkeeper ? goalkeeperId : playerId;
-  });
-}
-
 /** Sets `playerId` on each save and goal against that names no player, to the goalkeeper then in goal. */
 export function resolveGoalkeepers(session, activeActions) {
-  const playerIds = listCreditedPlayerIds(session, activeActions);
-  return activeActions.map((action, index) =>
-    action.playerId === playerIds[index] ? action : { ...action, playerId: playerIds[index] },
-  );
+  let goalkeeperId = session.startGoalkeeperId;
+  return activeActions.map((action) => {
+    if (action.action === 'inGoal') goalkeeperId = action.playerId;
+    const needsGoalkeeper = LIVE_ACTIONS[action.action].creditsGoalkeeper && !action.playerId;
+    return needsGoalkeeper ? { ...action, playerId: goalkeeperId } : action;
+  });
 }
 
 /** Returns `{ [lineKey]: counters }`, without time in goal. Zero counters and empty lines are absent. */
 export function computeLiveCounters(session, activeActions) {
   const countersByLine = {};
   function incrementCounters(playerId, keys) {
-    if (keys.length === 0) return;
     const lineKey = getLineKey(playerId);
-    countersByLine[lineKey] ??= {};
-    const counters = countersByLine[lineKey];
-    for (const key of keys) counters[key] = (counters[key] ?? 0) + 1;
+    for (const key of keys) {
+      countersByLine[lineKey] ??= {};
+      countersByLine[lineKey][key] = (countersByLine[lineKey][key] ?? 0) + 1;
+    }
   }
 
-  const playerIds = listCreditedPlayerIds(session, activeActions);
-  activeActions.forEach((action, index) => {
-    const playerId = playerIds[index];
-    const { counters, freePositionCounters, creditsGoalkeeper } = LIVE_ACTIONS[action.action];
-    if (creditsGoalkeeper && !playerId) return;
-    incrementCounters(playerId, counters);
-    if (action.freePosition && freePositionCounters) incrementCounters(playerId, freePositionCounters);
+  for (const action of resolveGoalkeepers(session, activeActions)) {
+    const { counters, freePositionCounters = [], creditsGoalkeeper } = LIVE_ACTIONS[action.action];
+    if (creditsGoalkeeper && !action.playerId) continue;
+    incrementCounters(action.playerId, counters);
+    if (action.freePosition) incrementCounters(action.playerId, freePositionCounters);
     if (action.assistPlayerId) incrementCounters(action.assistPlayerId, ['assists']);
-  });
+  }
   return countersByLine;
 }
 

@@ -1,3 +1,4 @@
+import { mapRecordsById } from '../../utils/collections';
 import {
   findCarrier,
   findCarryPoint,
@@ -110,7 +111,7 @@ function traceBall(field, { routes, pendingThrows }, initialState) {
  */
 export function traceStepMotion(field, step) {
   const routes = traceRoutes(field, step);
-  const routesById = new Map(routes.map((route) => [route.id, route]));
+  const routesById = mapRecordsById(routes);
   const pendingThrows = listThrows(field, step, routes);
 
   function traceItem(item) {
